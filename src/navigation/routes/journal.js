@@ -1,0 +1,2 @@
+// Route name: () => require('../../screens/NameScreen').default
+export const journalRoutes = {};
