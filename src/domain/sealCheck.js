@@ -1,0 +1,51 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { parseISO } from 'date-fns/parseISO';
+
+export const COOLING_HOURS = 12;
+export const LAST_REMINDER_HOURS = 22;
+export const UNSEALED_JAR_LIMIT_HOURS = 24;
+
+/**
+ * Returns the instants of the seal check of `batch`, in epoch milliseconds.
+ * A batch logged afterwards has no `processEndedAt` and counts from the start of its date.
+ */
+export function getSealCheckTimes(batch) {
+  const processEndedAt = batch.processEndedAt ?? parseISO(batch.date).getTime();
+  const coolingStartedAt = batch.processEndedAt === null ? processEndedAt : batch.finishedAt;
+  return {
+    processEndedAt,
+    opensAt: coolingStartedAt + hoursToMilliseconds(COOLING_HOURS),
+    lastReminderAt: processEndedAt + hoursToMilliseconds(LAST_REMINDER_HOURS),
+    deadlineAt: processEndedAt + hoursToMilliseconds(UNSEALED_JAR_LIMIT_HOURS),
+  };
+}
+
+export function isSealCheckOpen(batch, nowMs) {
+  return nowMs >= getSealCheckTimes(batch).opensAt;
+}
+
+/** Returns 'refrigerateOrReprocess' up to 24 hours after `processEndedAt`, otherwise 'discard'. */
+export function getUnsealedJarAdvice({ processEndedAt, nowMs }) {
+  const isWithinLimit = nowMs - processEndedAt <= hoursToMilliseconds(UNSEALED_JAR_LIMIT_HOURS);
+  return isWithinLimit ? 'refrigerateOrReprocess' : 'discard';
+}
+
+// `seals` has one entry per jar: true (sealed), false (not sealed) or null (unmarked).
+
+/** Marks an unmarked jar as sealed, and inverts a marked one. */
+export function toggleSeal(seals, jarIndex) {
+  return seals.map((sealed, index) => (index === jarIndex ? !sealed : sealed));
+}
+
+export function markRemainingSealed(seals) {
+  return seals.map((sealed) => sealed ?? true);
+}
+
+export function countSeals(seals) {
+  const countValue = (value) => seals.filter((sealed) => sealed === value).length;
+  return {
+    sealedCount: countValue(true),
+    unsealedCount: countValue(false),
+    unmarkedCount: countValue(null),
+  };
+}
