@@ -1,0 +1,52 @@
+import { deleteRecord, getRecord, insertRecord, selectRecord, updateRecord } from './rows';
+
+export const SESSION_TABLE = {
+  name: 'session',
+  columns: [
+    'id',
+    'recipeId',
+    'pack',
+    'jarSize',
+    'jarCount',
+    'altitudeFt',
+    'gauge',
+    'dialErrorPsi',
+    'method',
+    'processMinutes',
+    'psi',
+    'stepIndex',
+    'checklist',
+    'state',
+    'timerStartedAt',
+    'timerEndsAt',
+    'timerPausedRemainingSec',
+    'idleSince',
+    'alarmDismissedAt',
+    'notificationId',
+    'processEndedAt',
+    'lot',
+    'restartCount',
+    'startedAt',
+  ],
+  jsonColumns: ['checklist'],
+};
+
+export function insertSession(connection, session) {
+  return insertRecord(connection, SESSION_TABLE, session);
+}
+
+export function getSession(connection, sessionId) {
+  return getRecord(connection, SESSION_TABLE, sessionId);
+}
+
+export function getActiveSession(connection) {
+  return selectRecord(connection, SESSION_TABLE, "SELECT * FROM session WHERE state = 'active'");
+}
+
+export function updateSession(connection, sessionId, changes) {
+  return updateRecord(connection, SESSION_TABLE, sessionId, changes);
+}
+
+export function deleteSession(connection, sessionId) {
+  return deleteRecord(connection, SESSION_TABLE, sessionId);
+}
