@@ -1,0 +1,11 @@
+import { createEmitter } from './emitter';
+
+export function createFakeAppState() {
+  const foregroundEvents = createEmitter();
+
+  return {
+    subscribeToForeground: foregroundEvents.subscribe,
+
+    emitForeground: () => foregroundEvents.emit(),
+  };
+}

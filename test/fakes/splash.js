@@ -1,0 +1,11 @@
+export function createFakeSplash() {
+  let isVisible = true;
+
+  return {
+    hide() {
+      isVisible = false;
+    },
+
+    isVisible: () => isVisible,
+  };
+}
