@@ -1,0 +1,60 @@
+import { getLatestSoonDate } from '../domain/bestBy';
+import { PAGE_SIZE } from '../storage/listQueries';
+import {
+  adjustJarsLeft,
+  deletePantryItem,
+  getPantryItem,
+  updatePantryItem,
+} from '../storage/pantryItemRepository';
+import { countJarsLeft, getPantryPage, listLocations } from '../storage/pantryQueries';
+
+export const PANTRY_FILTERS = ['onShelf', 'useSoon', 'empty'];
+
+const MAX_SUGGESTED_LOCATIONS = 8;
+
+/**
+ * Resolves with the first `limit` items that match `filter` and `query`. `matchingJarCount` sums
+ * the matches of all pages, and `jarsLeftCount` the whole pantry.
+ */
+export function loadPantryPage(
+  { database, platform },
+  { filter = 'onShelf', query = '', limit = PAGE_SIZE } = {},
+) {
+  const criteria = { filter, query, latestSoonDate: getLatestSoonDate(platform.clock.getNowMs()) };
+  return database.read(async (connection) => {
+    const page = await getPantryPage(connection, { ...criteria, limit });
+    return {
+      pantryItems: page.records,
+      hasMore: page.hasMore,
+      matchingJarCount: await countJarsLeft(connection, criteria),
+      jarsLeftCount: await countJarsLeft(connection),
+    };
+  });
+}
+
+export function loadLocations({ database }) {
+  return database.read((connection) => listLocations(connection, MAX_SUGGESTED_LOCATIONS));
+}
+
+/** Resolves with null once the item is deleted. */
+export function loadPantryItem({ database }, { pantryItemId }) {
+  return database.read((connection) => getPantryItem(connection, pantryItemId));
+}
+
+/** Resolves with false if the item had no jar left. */
+export function decrementJarsLeft({ database }, { pantryItemId }) {
+  return database.write((connection) => adjustJarsLeft(connection, pantryItemId, -1));
+}
+
+export function incrementJarsLeft({ database }, { pantryItemId }) {
+  return database.write((connection) => adjustJarsLeft(connection, pantryItemId, 1));
+}
+
+/** `changes` may hold jarsLeft, location, bestBy and reminderOn. */
+export function savePantryItem({ database }, { pantryItemId, changes }) {
+  return database.write((connection) => updatePantryItem(connection, pantryItemId, changes));
+}
+
+export function removePantryItem({ database }, { pantryItemId }) {
+  return database.write((connection) => deletePantryItem(connection, pantryItemId));
+}
