@@ -10,7 +10,7 @@ export function createFakeSqlite({ files = createFakeFiles() } = {}) {
 
   async function createDatabaseFile(bytes) {
     const { Database } = await initSqlJs();
-    return { database: new Database(new Uint8Array(bytes)) };
+    return { database: new Database(new Uint8Array(bytes)), initialBytes: bytes };
   }
 
   function setDatabaseBytes(name, bytes) {
@@ -28,7 +28,16 @@ export function createFakeSqlite({ files = createFakeFiles() } = {}) {
     return createSqliteConnection({ Database, file, isReadOnly: () => shouldFailWrites });
   }
 
-  const getDatabaseBytes = async (name) => (await openConnection(name)).serializeAsync();
+  async function getDatabaseBytes(name) {
+    const connection = await openConnection(name);
+    try {
+      await connection.getAllAsync('SELECT name FROM sqlite_schema');
+    } catch {
+      // sql.js cannot export a file that SQLite cannot read, and such a file cannot have changed.
+      return (await getDatabaseFile(name)).initialBytes;
+    }
+    return connection.serializeAsync();
+  }
 
   return {
     openDatabase(name) {
