@@ -50,3 +50,15 @@ export function updateSession(connection, sessionId, changes) {
 export function deleteSession(connection, sessionId) {
   return deleteRecord(connection, SESSION_TABLE, sessionId);
 }
+
+/** Returns the id of the batch that the session created, or null. */
+export async function getSessionBatchId(connection, sessionId) {
+  const sql = 'SELECT id FROM batch WHERE sessionId = ?';
+  const row = await connection.getFirstAsync(sql, [sessionId]);
+  return row?.id ?? null;
+}
+
+export async function listLotsByDate(connection, date) {
+  const rows = await connection.getAllAsync('SELECT lot FROM batch WHERE date = ?', [date]);
+  return rows.map((row) => row.lot);
+}
