@@ -1,0 +1,89 @@
+import { convertFeetToMeters } from '../domain/altitude';
+import { convertToMetric, JAR_VOLUMES_ML } from '../domain/metric';
+
+const FRACTION_GLYPHS = { 0.13: '⅛', 0.25: '¼', 0.33: '⅓', 0.5: '½', 0.67: '⅔', 0.75: '¾' };
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const LEFT_TO_RIGHT_DASH = '\u200e–\u200e';
+
+export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl }) {
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const isMetric = altitudeUnit === 'm';
+
+  const formatNumber = (number) => numberFormat.format(number);
+
+  const isolateLeftToRight = (text) =>
+    isRtl ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text;
+
+  function formatFraction(number) {
+    const wholeNumber = Math.floor(number);
+    const glyph = FRACTION_GLYPHS[Math.round((number - wholeNumber) * 100) / 100];
+    if (!glyph) {
+      return formatNumber(number);
+    }
+    return wholeNumber === 0 ? glyph : isolateLeftToRight(formatNumber(wholeNumber) + glyph);
+  }
+
+  function formatMeasure({ amount, maxAmount, unit }, formatAmount = formatNumber) {
+    const dash = isRtl ? LEFT_TO_RIGHT_DASH : '–';
+    const amountText =
+      maxAmount === undefined
+        ? formatAmount(amount)
+        : isolateLeftToRight(formatAmount(amount) + dash + formatAmount(maxAmount));
+    if (unit === 'count') {
+      return amountText;
+    }
+    // A fraction below one takes the singular: "½ cup".
+    return t(`units.${unit}`, { amount: amountText, count: Math.max(1, maxAmount ?? amount) });
+  }
+
+  /** Returns `{ text, metricText }`; `metricText` is null in feet and for units such as minutes. */
+  function formatQuantityParts(quantity) {
+    const metricQuantity = isMetric ? convertToMetric(quantity) : null;
+    return {
+      text: formatMeasure(quantity, formatFraction),
+      metricText: metricQuantity && formatMeasure(metricQuantity),
+    };
+  }
+
+  const joinParts = ({ text, metricText }) => (metricText ? `${text} (${metricText})` : text);
+
+  const formatQuantity = (quantity) => joinParts(formatQuantityParts(quantity));
+
+  const formatJarSizeParts = (jarSize) => ({
+    text: t(`common.jarSize.${jarSize}`),
+    metricText: isMetric ? formatMeasure({ amount: JAR_VOLUMES_ML[jarSize], unit: 'ml' }) : null,
+  });
+
+  const formatAltitudeRangeParts = ({ minFt, maxFt }) => ({
+    text: formatMeasure({ amount: minFt, maxAmount: maxFt, unit: 'ft' }),
+    metricText: isMetric
+      ? formatMeasure({
+          amount: minFt === 0 ? 0 : Math.floor((minFt - 1) * 0.3048) + 1,
+          maxAmount: Math.floor(maxFt * 0.3048),
+          unit: 'm',
+        })
+      : null,
+  });
+
+  return {
+    formatNumber,
+    formatQuantity,
+    formatQuantityParts,
+    formatJarSizeParts,
+    formatAltitudeRangeParts,
+    formatMinutes: (minutes) => formatQuantity({ amount: minutes, unit: 'min' }),
+    formatPressure: (psi) => formatQuantity({ amount: psi, unit: 'psi' }),
+    formatJarSize: (jarSize) => joinParts(formatJarSizeParts(jarSize)),
+    formatJarCount: (count, jarSize) => t(`common.jarCount.${jarSize ?? 'any'}`, { count }),
+    formatAltitudeRange: (bracket) => joinParts(formatAltitudeRangeParts(bracket)),
+    formatAltitude: (altitudeFt, unit = altitudeUnit) =>
+      formatMeasure({ amount: unit === 'm' ? convertFeetToMeters(altitudeFt) : altitudeFt, unit }),
+    /** Formats the quantities of a content text for use as its placeholder values. */
+    formatValues: (quantities = {}) =>
+      Object.fromEntries(
+        Object.entries(quantities).map(([name, quantity]) => [name, formatQuantity(quantity)]),
+      ),
+  };
+}

@@ -1,0 +1,11 @@
+import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
+import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
+import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+export const fontAssets = {
+  Manrope_400Regular,
+  Manrope_600SemiBold,
+  Manrope_800ExtraBold,
+  ...Ionicons.font,
+};

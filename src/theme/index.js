@@ -1,0 +1,2 @@
+export { columnStyle, contentStyle, opacities, radii, sizes, spacing } from './sizes';
+export { ThemeProvider, useTheme } from './ThemeContext';
