@@ -1,0 +1,81 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useReducedMotion from '../hooks/useReducedMotion';
+import { radii, spacing, useTheme } from '../theme';
+import AppText from './AppText';
+import DirectionView from './DirectionView';
+
+/**
+ * `actions` are buttons, pinned below the scrolling content. `onClose` handles the backdrop and
+ * Android's back button; without it the dialog cannot be dismissed.
+ */
+export default function Dialog({ isVisible = true, title, message, actions, onClose, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isReducedMotion = useReducedMotion();
+  if (!isVisible) {
+    return null;
+  }
+  const backdropStyle = {
+    backgroundColor: colors.backdrop,
+    paddingTop: insets.top + spacing.gutter,
+    paddingBottom: insets.bottom + spacing.gutter,
+  };
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isReducedMotion ? 'none' : 'fade'}
+      onRequestClose={() => onClose?.()}
+    >
+      <DirectionView style={[styles.backdrop, backdropStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => onClose?.()}
+        />
+        <View
+          style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
+          onAccessibilityEscape={onClose}
+        >
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="screenTitle">
+              {title}
+            </AppText>
+            {message && <AppText color="secondaryText">{message}</AppText>}
+            {children}
+          </ScrollView>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+      </DirectionView>
+    </Modal>
+  );
+}
+
+const DIALOG_PADDING = 20;
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+  },
+  content: { padding: DIALOG_PADDING, gap: spacing.gap },
+  actions: { paddingHorizontal: DIALOG_PADDING, paddingBottom: DIALOG_PADDING, gap: spacing.small },
+});
