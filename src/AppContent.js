@@ -6,6 +6,7 @@ import useServiceContext from './hooks/useServiceContext';
 import AppNavigator from './navigation/AppNavigator';
 import CrashScreen from './screens/CrashScreen';
 import { cleanUpFiles } from './services/startup';
+import SessionRoot from './SessionRoot';
 
 export default function AppContent() {
   const serviceContext = useServiceContext();
@@ -17,9 +18,11 @@ export default function AppContent() {
   // Only the navigator is inside the error boundary, so a failed screen cannot stop the alarm.
   return (
     <DirectionView style={styles.root}>
-      <ErrorBoundary Fallback={CrashScreen}>
-        <AppNavigator />
-      </ErrorBoundary>
+      <SessionRoot>
+        <ErrorBoundary Fallback={CrashScreen}>
+          <AppNavigator />
+        </ErrorBoundary>
+      </SessionRoot>
     </DirectionView>
   );
 }

@@ -7,11 +7,11 @@ const VENT_MINUTES = 10;
 const COOL_MINUTES = { pressure: 10, waterBath: 5 };
 
 /** The longest time that filled jars may stand with no timer running. See docs/session.md. */
-export const MAX_IDLE_HOURS = 2;
-export const MAX_IDLE_MS = MAX_IDLE_HOURS * millisecondsInHour;
+export const MAX_IDLE_TIME = { amount: 2, unit: 'hour' };
+export const MAX_IDLE_MS = MAX_IDLE_TIME.amount * millisecondsInHour;
 
 /** The in-app alarm stays silent for a timer that ended this long ago. */
-export const ALARM_TIMEOUT_MS = millisecondsInHour / 2;
+export const ALARM_TIMEOUT_MS = 2 * millisecondsInHour;
 
 /** Returns the full length of the current step's timer, or null if the step has none. */
 export function getTimerMinutes(session) {
@@ -58,6 +58,11 @@ export function isSessionExpired(session, nowMs) {
 /** Returns 'expired' for an expired session, and otherwise the timer phase. */
 export function getSessionPhase(session, nowMs) {
   return isSessionExpired(session, nowMs) ? 'expired' : getTimerPhase(session, nowMs);
+}
+
+/** Returns whether the session has passed Fill but has no confirmed process. */
+export function hasUnprocessedJars({ idleSince, timerStartedAt, processEndedAt }) {
+  return (idleSince !== null || timerStartedAt !== null) && processEndedAt === null;
 }
 
 export function isAlarmDue(session, nowMs) {
