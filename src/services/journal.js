@@ -1,7 +1,7 @@
+import { PAGE_SIZE } from '../domain/paging';
 import { createPastBatch } from '../domain/pastBatch';
 import { deleteBatch, insertBatch, updateBatch } from '../storage/batchRepository';
 import { getJournalBatch, getJournalPage, getYearTotals } from '../storage/journalQueries';
-import { PAGE_SIZE } from '../storage/listQueries';
 import {
   deletePantryItem,
   getPantryItemByBatchId,
@@ -31,13 +31,17 @@ export async function loadYearTotals({ database, platform }) {
   return { batchCount, jarCount, sealedPercent };
 }
 
-/** Resolves with `{ batch, photos, pantryItem }`. `batch` is null once it is deleted. */
+/** Resolves with `{ batch, photos, pantryItem }`, or with null once the batch is deleted. */
 export function loadBatchDetail({ database }, { batchId }) {
-  return database.read(async (connection) => ({
-    batch: await getJournalBatch(connection, batchId),
-    photos: await listPhotos(connection, batchId),
-    pantryItem: await getPantryItemByBatchId(connection, batchId),
-  }));
+  return database.read(async (connection) => {
+    const batch = await getJournalBatch(connection, batchId);
+    if (!batch) return null;
+    return {
+      batch,
+      photos: await listPhotos(connection, batchId),
+      pantryItem: await getPantryItemByBatchId(connection, batchId),
+    };
+  });
 }
 
 export function saveLotAndNotes({ database }, { batchId, lot, notes }) {

@@ -1,5 +1,5 @@
 import { getLatestSoonDate } from '../domain/bestBy';
-import { PAGE_SIZE } from '../storage/listQueries';
+import { PAGE_SIZE } from '../domain/paging';
 import {
   adjustJarsLeft,
   deletePantryItem,

@@ -1,8 +1,6 @@
 import { getSearchTerms } from '../domain/searchText';
 import { selectRecords } from './rows';
 
-export const PAGE_SIZE = 40;
-
 /**
  * Returns the SQL condition and parameters for rows whose searchText has every word of `query`.
  * instr() has no wildcards, so % and _ are ordinary characters.
