@@ -15,10 +15,11 @@ async function listRetainedFileNames(platform) {
   return lists.flatMap((list) => list.split('\n'));
 }
 
-/** Exempts every existing photo file from orphan deletion, on behalf of `databaseName`. */
-export async function retainPhotoFiles(platform, databaseName) {
+/** Exempts every existing photo file from orphan deletion, in a list named `listName`. */
+export async function retainPhotoFiles(platform, listName) {
   const fileNames = await platform.files.listFileNames(getPhotoDirectoryUri(platform));
-  const listUri = `${getRetentionDirectoryUri(platform)}${databaseName}.txt`;
+  if (fileNames.length === 0) return;
+  const listUri = `${getRetentionDirectoryUri(platform)}${listName}.txt`;
   await platform.files.writeText(listUri, fileNames.join('\n'));
 }
 

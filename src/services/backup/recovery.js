@@ -1,0 +1,49 @@
+// Use cases for a database that cannot be opened. Their service context has no `database`.
+import { DATABASE_NAME, openDatabase } from '../../storage/database';
+import { shareExportFile } from '../exportFiles';
+import { retainPhotoFiles } from '../orphanedPhotos';
+import { applyBackup } from './restoreBackup';
+
+const STAGING_DATABASE_NAME = 'jarful-staging.db';
+
+export async function exportDatabaseFile({ platform }, { dialogTitle }) {
+  const databaseUri = await platform.sqlite.getDatabaseFileUri(DATABASE_NAME);
+  await shareExportFile(
+    { platform },
+    {
+      baseName: 'Jarful-data',
+      extension: 'db',
+      mimeType: 'application/octet-stream',
+      dialogTitle,
+      writeFile: (uri) => platform.files.copyFile(databaseUri, uri),
+    },
+  );
+}
+
+async function stageBackup(platform, restoreOptions) {
+  const database = await openDatabase(platform.sqlite, STAGING_DATABASE_NAME);
+  try {
+    await applyBackup({ database, platform }, restoreOptions);
+  } finally {
+    await database.close();
+  }
+}
+
+/**
+ * Restores `backup` into a new database file. The previous file is renamed only once the new one is
+ * complete, and it and its photos stay on the phone.
+ */
+export async function recoverFromBackup({ platform }, { backup, onProgress }) {
+  const { sqlite, ids } = platform;
+  const retainedName = `jarful-unreadable-${ids.createUuid()}.db`;
+  await retainPhotoFiles(platform, retainedName);
+  await stageBackup(platform, { backup, onProgress });
+
+  await sqlite.renameDatabase(DATABASE_NAME, retainedName);
+  try {
+    await sqlite.renameDatabase(STAGING_DATABASE_NAME, DATABASE_NAME);
+  } catch (error) {
+    await sqlite.renameDatabase(retainedName, DATABASE_NAME);
+    throw error;
+  }
+}
