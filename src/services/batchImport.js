@@ -1,0 +1,66 @@
+import { createImportedBatch, getReplacementChanges } from '../domain/batchImport';
+import { countSealedJars, getSealResults } from '../domain/batchPayload';
+import { createPantryItem } from '../domain/pantryItem';
+import { getBatch, insertBatch, updateBatch } from '../storage/batchRepository';
+import { saveJarSeals } from '../storage/jarSealRepository';
+import { getPantryItemByBatchId, insertPantryItem } from '../storage/pantryItemRepository';
+import { deletePhotoRow, listPhotos } from '../storage/photoRepository';
+import { getSettings } from '../storage/settingsRepository';
+import { deleteOrphanedPhotos } from './orphanedPhotos';
+import { deletePhotoFiles, insertBase64Photo } from './photos';
+
+async function saveBatch(connection, batchId, payload) {
+  const localBatch = await getBatch(connection, batchId);
+  if (localBatch)
+    await updateBatch(connection, batchId, getReplacementChanges(localBatch, payload));
+  else await insertBatch(connection, createImportedBatch(payload, batchId));
+  if (payload.seals !== null) await saveJarSeals(connection, batchId, getSealResults(payload));
+}
+
+/** Resolves with the photos whose rows were deleted. A payload without photos replaces none. */
+async function replacePhotos(serviceContext, connection, batchId, payload) {
+  if (payload.photos.length === 0) return [];
+  const localPhotos = await listPhotos(connection, batchId);
+  for (const photo of localPhotos) await deletePhotoRow(connection, photo.id);
+  for (const base64 of payload.photos) {
+    await insertBase64Photo(serviceContext, connection, { batchId, base64 });
+  }
+  return localPhotos;
+}
+
+async function addPantryItem({ platform }, connection, { batchId, jarsLeft, location }) {
+  if (jarsLeft === 0 || (await getPantryItemByBatchId(connection, batchId))) return;
+  const id = platform.ids.createUuid();
+  const batch = await getBatch(connection, batchId);
+  const { shelfLifeMonths } = await getSettings(connection);
+  const pantryItem = createPantryItem({ id, batch, jarsLeft, location, shelfLifeMonths });
+  await insertPantryItem(connection, pantryItem);
+}
+
+/**
+ * Saves the `payload` of a preview in one transaction and resolves with the batch's id. A batch
+ * with the same id is replaced, unless `shouldKeepBoth` gives the imported one a new id.
+ */
+export async function importBatch(
+  serviceContext,
+  { payload, shouldKeepBoth = false, shouldAddToPantry = false, location = '' },
+) {
+  const { database, platform } = serviceContext;
+  const batchId = shouldKeepBoth ? platform.ids.createUuid() : payload.batch.id;
+  try {
+    const replacedPhotos = await database.write(async (connection) => {
+      await saveBatch(connection, batchId, payload);
+      if (shouldAddToPantry) {
+        const jarsLeft = countSealedJars(payload);
+        await addPantryItem(serviceContext, connection, { batchId, jarsLeft, location });
+      }
+      return replacePhotos(serviceContext, connection, batchId, payload);
+    });
+    await deletePhotoFiles(serviceContext, replacedPhotos);
+    return batchId;
+  } catch (error) {
+    // The rollback removes the rows, but not the photo files that were written before it.
+    await deleteOrphanedPhotos(serviceContext);
+    throw error;
+  }
+}

@@ -1,0 +1,55 @@
+import { getRecipe } from '../content';
+import { parseBatchPayload } from '../domain/batchPayload';
+import { MAX_BATCH_FILE_BYTES, MAX_PHOTO_SIZE_PX } from '../domain/limits';
+import { findProcessShortfall } from '../domain/processShortfall';
+import { getBatch } from '../storage/batchRepository';
+import { getPantryItemByBatchId } from '../storage/pantryItemRepository';
+
+// A received photo is untrusted. Encoding it again proves that it decodes, bounds its size and
+// drops its metadata.
+async function sanitizePhoto({ files, ids, imageEncoder }, base64) {
+  const receivedUri = `${files.cacheDirectoryUri}imports/${ids.createUuid()}.jpg`;
+  let encodedUri;
+  try {
+    await files.writeBase64(receivedUri, base64);
+    encodedUri = await imageEncoder.encodeJpeg(receivedUri, { maxSizePx: MAX_PHOTO_SIZE_PX });
+    return await files.readBase64(encodedUri);
+  } finally {
+    await files.deleteFile(receivedUri);
+    if (encodedUri) await files.deleteFile(encodedUri);
+  }
+}
+
+/**
+ * Validates the text of a QR code or file, and saves nothing. Resolves with `{ errorCode }` or
+ * `{ preview: { payload, shortfall, isDuplicate, hasPantryItem } }`.
+ */
+export async function previewBatchText({ database, platform }, { text }) {
+  const { payload, ...refusal } = parseBatchPayload(text);
+  if (!payload) return refusal;
+
+  const photos = [];
+  try {
+    for (const base64 of payload.photos) photos.push(await sanitizePhoto(platform, base64));
+  } catch {
+    return { errorCode: 'invalidPhoto' };
+  }
+
+  const { batch } = payload;
+  const preview = await database.read(async (connection) => ({
+    payload: { ...payload, photos },
+    shortfall: findProcessShortfall(batch, getRecipe(batch.recipeId)),
+    isDuplicate: (await getBatch(connection, batch.id)) !== null,
+    hasPantryItem: (await getPantryItemByBatchId(connection, batch.id)) !== null,
+  }));
+  return { preview };
+}
+
+/** Opens the document picker. Resolves like previewBatchText, or with null on cancel. */
+export async function previewBatchFile(serviceContext) {
+  const { documentPicker, files } = serviceContext.platform;
+  const file = await documentPicker.pickFile();
+  if (!file) return null;
+  if (file.sizeBytes > MAX_BATCH_FILE_BYTES) return { errorCode: 'tooLarge' };
+  return previewBatchText(serviceContext, { text: await files.readText(file.uri) });
+}
