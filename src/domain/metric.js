@@ -1,3 +1,5 @@
+import { convertFeetToMeters, convertMetersToFeet } from './altitude';
+
 export const JAR_VOLUMES_ML = { halfPint: 237, pint: 473, quart: 946 };
 
 // Spoons use the metric measuring spoon sizes, which are 1.4% larger than the US ones.
@@ -47,4 +49,10 @@ export function convertToMetric({ amount, maxAmount, unit, isAcid }) {
     maxAmount: maxAmount && convertAmount(maxAmount, conversion, isAcid) / divisor,
     unit: largerUnit ?? conversion.unit,
   };
+}
+
+/** Returns the highest whole number of meters that converts to at most `maxFt`. */
+export function getBracketLimitM(maxFt) {
+  const nearestM = convertFeetToMeters(maxFt);
+  return convertMetersToFeet(nearestM) > maxFt ? nearestM - 1 : nearestM;
 }

@@ -1,5 +1,5 @@
 import { convertFeetToMeters } from '../domain/altitude';
-import { convertToMetric, JAR_VOLUMES_ML } from '../domain/metric';
+import { convertToMetric, getBracketLimitM, JAR_VOLUMES_ML } from '../domain/metric';
 
 const FRACTION_GLYPHS = { 0.13: '⅛', 0.25: '¼', 0.33: '⅓', 0.5: '½', 0.67: '⅔', 0.75: '¾' };
 
@@ -60,8 +60,8 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
     text: formatMeasure({ amount: minFt, maxAmount: maxFt, unit: 'ft' }),
     metricText: isMetric
       ? formatMeasure({
-          amount: minFt === 0 ? 0 : Math.floor((minFt - 1) * 0.3048) + 1,
-          maxAmount: Math.floor(maxFt * 0.3048),
+          amount: minFt === 0 ? 0 : getBracketLimitM(minFt - 1) + 1,
+          maxAmount: getBracketLimitM(maxFt),
           unit: 'm',
         })
       : null,

@@ -8,6 +8,9 @@ import { sharingRoutes } from './sharing';
 /** Each route's `getComponent`, so that a screen is evaluated when it is first opened. */
 export const routes = {
   Home: () => require('../../screens/HomeScreen').default,
+  Recipes: () => require('../../screens/RecipesScreen').default,
+  Glossary: () => require('../../screens/GlossaryScreen').default,
+  LanguagePicker: () => require('../../screens/LanguagePickerScreen').default,
   ...dataRoutes,
   ...journalRoutes,
   ...lookupRoutes,

@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_USDA_DIAL_ALTITUDE_FT } from '../../domain/gauges';
+import { getMethod, getProcessMinutes, getProcessSchedule } from '../../domain/processSchedule';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useFormatters from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Card from '../Card';
+import DialCorrectionNote from '../DialCorrectionNote';
+import DialSourceNote from '../DialSourceNote';
+import MethodBadges, { METHOD_TONES } from '../MethodBadges';
+import QuantityFigure from '../QuantityFigure';
+import PressureAnswer from '../recipe/PressureAnswer';
+import BracketChart from './BracketChart';
+
+function MinutesFigure({ minutes, style }) {
+  const { t } = useTranslation();
+  return (
+    <QuantityFigure
+      quantity={{ amount: minutes, unit: 'min' }}
+      caption={t('common.processingTime')}
+      style={style}
+    />
+  );
+}
+
+function Schedule({ lookup, schedule, unit }) {
+  const { t } = useTranslation();
+  const { formatAltitude, formatAltitudeRange, formatMinutes, formatPressure } = useFormatters();
+  const { method, processMinutes, psi, bracket } = schedule;
+  const gaugeName = psi && t(`common.gauge.${lookup.gauge}`);
+  const spokenParts = [
+    t(`common.method.${method}`),
+    formatMinutes(processMinutes),
+    psi && formatPressure(psi),
+    gaugeName,
+  ];
+  useAnnouncement(spokenParts.filter(Boolean).join(', '));
+
+  return (
+    <>
+      <View style={styles.figures}>
+        <MinutesFigure minutes={processMinutes} style={styles.figure} />
+        {psi && (
+          <QuantityFigure
+            quantity={{ amount: psi, unit: 'psi' }}
+            caption={gaugeName}
+            style={styles.figure}
+          />
+        )}
+      </View>
+      <BracketChart lookup={lookup} activeBracket={bracket} unit={unit} />
+      <AppText variant="detail">
+        {t('calculator.bracket', {
+          altitude: formatAltitude(lookup.altitudeFt),
+          bracket: formatAltitudeRange(bracket),
+        })}
+      </AppText>
+      <DialCorrectionNote lookup={lookup} />
+      {psi && lookup.gauge === 'dial' && lookup.altitudeFt > MAX_USDA_DIAL_ALTITUDE_FT && (
+        <DialSourceNote />
+      )}
+    </>
+  );
+}
+
+function Result({ lookup, unit }) {
+  const { t } = useTranslation();
+  const schedule = getProcessSchedule(lookup);
+
+  switch (schedule.errorCode) {
+    case undefined:
+      return <Schedule lookup={lookup} schedule={schedule} unit={unit} />;
+    case 'gaugeRequired':
+      return (
+        <>
+          <MinutesFigure minutes={getProcessMinutes(lookup)} />
+          <PressureAnswer lookup={lookup} />
+        </>
+      );
+    // The altitude field names the cause.
+    case 'altitudeOutOfRange':
+      return (
+        <AppText variant="bodyMedium" color="secondaryText" isCentered>
+          {t('calculator.needsAltitude')}
+        </AppText>
+      );
+    default:
+      return (
+        <Banner tone="danger" message={t(`scheduleErrors.${schedule.errorCode}`)} isAnnounced />
+      );
+  }
+}
+
+/** `lookup` is the argument of `getProcessSchedule`. */
+export default function ResultCard({ lookup, unit }) {
+  const { t } = useTranslation();
+  return (
+    <Card stripeColor={METHOD_TONES[getMethod(lookup.recipe)]} style={styles.card}>
+      <MethodBadges recipe={lookup.recipe} />
+      <View style={styles.result}>
+        <Result lookup={lookup} unit={unit} />
+      </View>
+      {lookup.recipe.lowAcid && (
+        <Banner tone="warning" icon="lock-closed-outline" message={t('calculator.lowAcidLock')} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.small },
+  // The minimum height keeps the altitude field still while its text is briefly invalid.
+  result: { minHeight: 185, justifyContent: 'center', gap: spacing.small },
+  figures: { flexDirection: 'row', gap: spacing.small },
+  figure: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getMethod, getProcessMinutes } from '../../domain/processSchedule';
+import { getPackTables } from '../../domain/recipeTables';
+import useFormatters from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import JarArtwork from '../JarArtwork';
+import MethodBadges, { METHOD_TONES } from '../MethodBadges';
+import QuantityFigure from '../QuantityFigure';
+import { getPackLabelKey } from './packLabel';
+import PressureAnswer from './PressureAnswer';
+
+/** Shows every pack and jar size at once, so that no hidden default can be misread. */
+export default function AnswerCard({ recipe, altitudeFt, gauge, dialErrorPsi }) {
+  const { t } = useTranslation();
+  const { formatJarSize } = useFormatters();
+  const method = getMethod(recipe);
+  const tables = getPackTables(recipe);
+  // The pressure is the same for every pack and jar size.
+  const [{ pack, jarSizes }] = tables;
+
+  return (
+    <Card stripeColor={METHOD_TONES[method]}>
+      <View style={styles.heading}>
+        <JarArtwork artwork={recipe.artwork} size={44} />
+        <View style={styles.badges}>
+          <MethodBadges recipe={recipe} />
+        </View>
+      </View>
+      {tables.map((table) => (
+        <View key={table.pack}>
+          <AppText variant="detailStrong" color="primary">
+            {t(getPackLabelKey(table))}
+          </AppText>
+          <View style={styles.figures}>
+            {table.jarSizes.map((jarSize) => (
+              <QuantityFigure
+                key={jarSize}
+                variant={table.jarSizes.length > 2 ? 'figure' : 'result'}
+                quantity={{
+                  amount: getProcessMinutes({ recipe, pack: table.pack, jarSize, altitudeFt }),
+                  unit: 'min',
+                }}
+                caption={formatJarSize(jarSize)}
+                style={styles.figure}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+      {method === 'pressure' && (
+        <PressureAnswer
+          lookup={{ recipe, pack, jarSize: jarSizes[0], altitudeFt, gauge, dialErrorPsi }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  badges: { flex: 1 },
+  figures: { flexDirection: 'row', gap: spacing.small },
+  figure: { flex: 1 },
+});

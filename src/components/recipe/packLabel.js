@@ -1,0 +1,3 @@
+export function getPackLabelKey({ pack, isForAllPacks }) {
+  return isForAllPacks ? 'recipeDetail.allPacks' : `common.pack.${pack}`;
+}
