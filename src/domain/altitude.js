@@ -1,6 +1,8 @@
 import { normalizeDigits } from './digits';
 import { MAX_ALTITUDE_FT, MAX_ALTITUDE_M } from './limits';
 
+export const ALTITUDE_UNITS = ['ft', 'm'];
+
 const FEET_PER_METER = 3.28084;
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
