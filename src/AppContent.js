@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import DirectionView from './components/DirectionView';
 import ErrorBoundary from './components/ErrorBoundary';
+import usePendingPhotoRecovery from './hooks/usePendingPhotoRecovery';
 import useServiceContext from './hooks/useServiceContext';
 import AppNavigator from './navigation/AppNavigator';
 import CrashScreen from './screens/CrashScreen';
@@ -10,6 +11,7 @@ import SessionRoot from './SessionRoot';
 
 export default function AppContent() {
   const serviceContext = useServiceContext();
+  usePendingPhotoRecovery();
 
   useEffect(() => {
     cleanUpFiles(serviceContext);
