@@ -30,6 +30,20 @@ export function getUnsealedJarAdvice({ processEndedAt, nowMs }) {
   return isWithinLimit ? 'refrigerateOrReprocess' : 'discard';
 }
 
+/**
+ * Returns the pending batch to check next, or undefined: first one whose unsealed jars can still
+ * be saved, then an overdue one, then one that is still cooling. The oldest wins a tie.
+ */
+export function selectBatchToCheck(pendingBatches, nowMs) {
+  const candidates = pendingBatches
+    .map((batch) => ({ batch, ...getSealCheckTimes(batch) }))
+    .sort((a, b) => a.opensAt - b.opensAt);
+  const urgent = candidates.find(
+    ({ opensAt, deadlineAt }) => opensAt <= nowMs && nowMs <= deadlineAt,
+  );
+  return (urgent ?? candidates[0])?.batch;
+}
+
 // `seals` has one entry per jar: true (sealed), false (not sealed) or null (unmarked).
 
 /** Marks an unmarked jar as sealed, and inverts a marked one. */
