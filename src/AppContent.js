@@ -5,6 +5,7 @@ import ErrorBoundary from './components/ErrorBoundary';
 import usePendingPhotoRecovery from './hooks/usePendingPhotoRecovery';
 import useServiceContext from './hooks/useServiceContext';
 import AppNavigator from './navigation/AppNavigator';
+import NotificationRoot from './NotificationRoot';
 import CrashScreen from './screens/CrashScreen';
 import { cleanUpFiles } from './services/startup';
 import SessionRoot from './SessionRoot';
@@ -20,11 +21,13 @@ export default function AppContent() {
   // Only the navigator is inside the error boundary, so a failed screen cannot stop the alarm.
   return (
     <DirectionView style={styles.root}>
-      <SessionRoot>
-        <ErrorBoundary Fallback={CrashScreen}>
-          <AppNavigator />
-        </ErrorBoundary>
-      </SessionRoot>
+      <NotificationRoot>
+        <SessionRoot>
+          <ErrorBoundary Fallback={CrashScreen}>
+            <AppNavigator />
+          </ErrorBoundary>
+        </SessionRoot>
+      </NotificationRoot>
     </DirectionView>
   );
 }
