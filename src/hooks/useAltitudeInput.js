@@ -3,17 +3,17 @@ import { useController, useForm } from 'react-hook-form';
 import { convertFeetToMeters, parseAltitude } from '../domain/altitude';
 import useFormatters from './useFormatters';
 
+function createValue({ altitudeFt, unit, altitudeSource }) {
+  return altitudeFt === null ? { errorCode: 'empty', unit } : { altitudeFt, unit, altitudeSource };
+}
+
 /**
  * Holds the text of an altitude field and the value that it stands for. The text is parsed only
  * while `isTyped`: a stored or detected value stays exact, because its text in meters is rounded.
  */
 export default function useAltitudeInput(initialValue, onChange) {
   const { formatNumber } = useFormatters();
-  const [value, setValue] = useState(
-    initialValue.altitudeFt === null
-      ? { errorCode: 'empty', unit: initialValue.unit }
-      : initialValue,
-  );
+  const [value, setValue] = useState(createValue(initialValue));
   const [isTyped, setIsTyped] = useState(false);
 
   function formatText({ altitudeFt, unit, errorCode }) {

@@ -1,2 +1,7 @@
-// Route name: () => require('../../screens/NameScreen').default
-export const lookupRoutes = {};
+export const lookupRoutes = {
+  Onboarding: () => require('../../screens/OnboardingScreen').default,
+  OnboardingSafety: () => require('../../screens/OnboardingSafetyScreen').default,
+  OnboardingAltitude: () => require('../../screens/OnboardingAltitudeScreen').default,
+  Altitude: () => require('../../screens/AltitudeScreen').default,
+  About: () => require('../../screens/AboutScreen').default,
+};
