@@ -1,13 +1,13 @@
-import NetInfo from '@react-native-community/netinfo';
+import { addEventListener, configure } from '@react-native-community/netinfo';
 
 export function createConnectivity() {
   // By default netinfo polls a Google server on iOS. Without that probe `isInternetReachable` is
   // always false there, so only `isConnected` is read.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  configure({ reachabilityShouldRun: () => false });
 
   return {
     // `isConnected` is null while the state is unknown, which counts as connected.
     subscribeToConnection: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+      addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };
 }

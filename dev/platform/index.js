@@ -1,0 +1,54 @@
+import { createAppState } from '../../src/platform/appState';
+import { createClock } from '../../src/platform/clock';
+import { createIds } from '../../src/platform/ids';
+import { createLocalization } from '../../src/platform/localization';
+import { createFakeHaptics } from '../../test/fakes/haptics';
+import { createFakeKeepAwake } from '../../test/fakes/keepAwake';
+import { createFakeSplash } from '../../test/fakes/splash';
+import { getOptions } from '../options';
+import { createBrowserAlarm } from './alarm';
+import { createBrowserConnectivity } from './connectivity';
+import { createBrowserDatePicker } from './datePicker';
+import { chooseFiles } from './fileChooser';
+import { createBrowserFiles } from './files';
+import { createBrowserImageEncoder } from './imageEncoder';
+import { createBrowserLocation } from './location';
+import { createBrowserNotifier } from './notifier';
+import { createBrowserPhotoPicker } from './photoPicker';
+import { createBrowserPrinter } from './printer';
+import { createBrowserQrScanner } from './qrScanner';
+import { createBrowserSharing } from './sharing';
+import { createBrowserSqlite } from './sqlite';
+
+/** Uses a real adapter where it works in a browser, and a stand-in everywhere else. */
+export async function createBrowserPlatform() {
+  const clock = { ...createClock(), getNowMs: () => Date.now() + getOptions().clockOffsetMs };
+  const files = await createBrowserFiles();
+
+  return {
+    alarm: createBrowserAlarm(),
+    appState: createAppState(),
+    clock,
+    connectivity: createBrowserConnectivity(),
+    datePicker: createBrowserDatePicker(),
+    documentPicker: { pickFile: async () => (await chooseFiles(files))[0] ?? null },
+    files,
+    haptics: createFakeHaptics(),
+    ids: createIds(),
+    imageEncoder: createBrowserImageEncoder({ files }),
+    keepAwake: createFakeKeepAwake(),
+    linking: {
+      openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+      openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
+    },
+    localization: createLocalization(),
+    location: createBrowserLocation(),
+    notifier: createBrowserNotifier({ clock }),
+    photoPicker: createBrowserPhotoPicker({ files }),
+    printer: createBrowserPrinter({ files }),
+    qrScanner: createBrowserQrScanner(),
+    sharing: createBrowserSharing({ files }),
+    splash: createFakeSplash(),
+    sqlite: createBrowserSqlite({ files }),
+  };
+}

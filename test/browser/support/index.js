@@ -1,0 +1,6 @@
+module.exports = {
+  ...require('./app'),
+  ...require('./axe'),
+  ...require('./chromium'),
+  ...require('./fixtures'),
+};
