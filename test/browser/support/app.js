@@ -10,6 +10,18 @@ async function openApp(page) {
   await waitForApp(page);
 }
 
+/** Opens the app with no data and goes through onboarding to Home. `unit` is 'ft' or 'm'. */
+async function completeOnboarding(page, { altitude = 2500, unit = 'ft' } = {}) {
+  await page.goto('/?data=empty');
+  await page.getByRole('button', { name: 'Get started' }).click();
+  await page.getByRole('checkbox', { name: /^I understand/ }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('radio', { name: { ft: 'Feet', m: 'Meters' }[unit] }).click();
+  await page.getByRole('textbox', { name: 'Altitude' }).fill(String(altitude));
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Settings' }).waitFor();
+}
+
 /** Replaces all data with the sample data and opens Home. It needs no earlier `openApp`. */
 async function loadSampleData(page) {
   await page.goto('/?data=sample');
@@ -59,6 +71,7 @@ async function downloadSharedFile(page, locator) {
 module.exports = {
   advanceClock,
   chooseFiles,
+  completeOnboarding,
   downloadSharedFile,
   getScheduledNotifications,
   isAlarmPlaying,
