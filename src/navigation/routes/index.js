@@ -9,6 +9,8 @@ import { sharingRoutes } from './sharing';
 export const routes = {
   Home: () => require('../../screens/HomeScreen').default,
   Recipes: () => require('../../screens/RecipesScreen').default,
+  RecipeDetail: () => require('../../screens/RecipeDetailScreen').default,
+  Calculator: () => require('../../screens/CalculatorScreen').default,
   Glossary: () => require('../../screens/GlossaryScreen').default,
   LanguagePicker: () => require('../../screens/LanguagePickerScreen').default,
   ...dataRoutes,
