@@ -1,2 +1,7 @@
-// Route name: () => require('../../screens/NameScreen').default
-export const journalRoutes = {};
+export const journalRoutes = {
+  Journal: () => require('../../screens/JournalScreen').default,
+  BatchDetail: () => require('../../screens/BatchDetailScreen').default,
+  PastBatch: () => require('../../screens/PastBatchScreen').default,
+  Pantry: () => require('../../screens/PantryScreen').default,
+  PantryItem: () => require('../../screens/PantryItemScreen').default,
+};

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from './EmptyState';
+
+export default function NoMatchState() {
+  const { t } = useTranslation();
+  return <EmptyState title={t('journal.noMatchTitle')} message={t('journal.noMatchBody')} />;
+}

@@ -1,0 +1,73 @@
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getBestByStatus } from '../../domain/bestBy';
+import useFormatters from '../../hooks/useFormatters';
+import useJarsLeftText from '../../hooks/useJarsLeftText';
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Button from '../Button';
+import Card from '../Card';
+import JarSummary from '../JarSummary';
+import Touchable from '../Touchable';
+
+const STATUS_COLORS = { past: 'danger', soon: 'warning', fresh: 'success', empty: 'inputBorder' };
+
+function BestByText({ bestBy, status, nowMs }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMonthDay } = useFormatters();
+
+  if (status === 'past' || status === 'soon') {
+    const date = isSameYear(parseISO(bestBy), nowMs) ? formatMonthDay(bestBy) : formatDate(bestBy);
+    const label =
+      status === 'past' ? t('pantry.pastBestBy', { date }) : t('pantry.bestBy', { date });
+    return <Badge label={label} tone={STATUS_COLORS[status]} />;
+  }
+  return (
+    <AppText variant="detail" color="secondaryText">
+      {t('pantry.bestBy', { date: formatDate(bestBy) })}
+    </AppText>
+  );
+}
+
+export default function PantryRow({ pantryItem, nowMs, onPress, onUseOnePress }) {
+  const { t } = useTranslation();
+  const jarsLeftText = useJarsLeftText(pantryItem);
+  const { recipeId, name, bestBy, jarsLeft } = pantryItem;
+  const status = jarsLeft > 0 ? getBestByStatus(bestBy, nowMs) : 'empty';
+
+  return (
+    <Card stripeColor={STATUS_COLORS[status]} style={styles.card}>
+      <Touchable style={styles.summary} onPress={onPress}>
+        <JarSummary recipeId={recipeId} title={name} detail={jarsLeftText}>
+          <BestByText bestBy={bestBy} status={status} nowMs={nowMs} />
+        </JarSummary>
+      </Touchable>
+      {jarsLeft > 0 && (
+        <Button
+          variant="secondary"
+          label={t('pantry.useOne')}
+          aria-label={t('pantry.useOneOf', { name })}
+          isCompact
+          style={styles.button}
+          onPress={onUseOnePress}
+        />
+      )}
+    </Card>
+  );
+}
+
+// The button wraps below the summary on a narrow screen and with a long or enlarged label.
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingVertical: spacing.gap,
+  },
+  summary: { flexGrow: 1, flexBasis: 200 },
+  button: { maxWidth: '100%', marginStart: 'auto' },
+});
