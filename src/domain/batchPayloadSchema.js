@@ -27,7 +27,8 @@ const instantSchema = createIntegerSchema(Date.parse(MIN_DATE), Date.parse(MAX_D
 
 const batchSchema = z.object({
   id: idSchema,
-  recipeId: idSchema.nullable(),
+  // In another letter case the id would match no recipe, and the process would not be compared.
+  recipeId: idSchema.toLowerCase().nullable(),
   name: createTextSchema(MAX_BATCH_NAME_LENGTH).refine((name) => name.trim() !== ''),
   date: z
     .string()

@@ -3,13 +3,11 @@ import { POINTS_PER_UNIT } from './labelSheetLayout';
 import { estimateLineCount, estimateWidthEm } from './textMetrics';
 
 export const LABEL_STYLE = {
-  paperColor: 'white',
   inkColor: 'black',
   guideColor: 'darkgray',
   defaultAccentColor: 'seagreen',
   lineHeight: 1.25,
   ringWidth: 2.5,
-  stripeWidth: 5,
   dividerWidth: 22,
   dividerHeight: 1,
 };
@@ -17,33 +15,46 @@ export const LABEL_STYLE = {
 // Printers feed paper imprecisely, so nothing is drawn this close to the die cut.
 const RECTANGLE_INSET = 2 * POINTS_PER_UNIT.mm;
 const CIRCLE_INSET = 3 * POINTS_PER_UNIT.mm;
+const STRIPE_WIDTH = 5;
 const STRIPE_GAP = 7;
 const RING_GAP = 1.5;
 
 // Android's WebView enlarges text below 8 px, which is 6 pt.
 const MIN_FONT_SIZE = 6;
 const MIN_UNBROKEN_WORD_FONT_SIZE = 8;
+const MAX_DETAIL_FONT_SIZE = 9;
+const MAX_NAME_FONT_SIZE = 20;
 const FONT_SIZE_STEP = 0.5;
 // Details are set in a regular sans-serif face, which is narrower than the name's bold serif.
 const DETAIL_WIDTH_RATIO = 0.92;
 
-/** Returns the parts that all labels of a sheet share. `start` is measured in reading direction. */
+/**
+ * Returns the boxes of the accent (a ring or a stripe) and of the text, which all labels of a
+ * sheet share. `start` is measured in the reading direction.
+ */
 export function getLabelFrame({ isRound, labelWidth, labelHeight }) {
+  const createCenteredBox = (width, height) => ({
+    start: (labelWidth - width) / 2,
+    top: (labelHeight - height) / 2,
+    width,
+    height,
+  });
   const dividerMargin = labelHeight / 36;
+
   if (isRound) {
-    // A 4:3 rectangle whose diagonal is the free diameter lies inside the ring.
-    const diameter = labelWidth - 2 * (CIRCLE_INSET + LABEL_STYLE.ringWidth + RING_GAP);
-    const width = 0.8 * diameter;
-    const height = 0.6 * diameter;
-    const start = (labelWidth - width) / 2;
-    const top = (labelHeight - height) / 2;
-    return { inset: CIRCLE_INSET, dividerMargin, textBox: { start, top, width, height } };
+    const ringDiameter = labelWidth - 2 * CIRCLE_INSET;
+    const freeDiameter = ringDiameter - 2 * (LABEL_STYLE.ringWidth + RING_GAP);
+    // The diagonal of this 4:3 rectangle is freeDiameter, so it lies inside the ring.
+    const textBox = createCenteredBox(0.8 * freeDiameter, 0.6 * freeDiameter);
+    return { accentBox: createCenteredBox(ringDiameter, ringDiameter), textBox, dividerMargin };
   }
-  const inset = RECTANGLE_INSET;
-  const start = inset + LABEL_STYLE.stripeWidth + STRIPE_GAP;
-  const width = labelWidth - start - inset;
-  const height = labelHeight - 2 * inset;
-  return { inset, dividerMargin, textBox: { start, top: inset, width, height } };
+  const box = createCenteredBox(
+    labelWidth - 2 * RECTANGLE_INSET,
+    labelHeight - 2 * RECTANGLE_INSET,
+  );
+  const indent = STRIPE_WIDTH + STRIPE_GAP;
+  const textBox = { ...box, start: box.start + indent, width: box.width - indent };
+  return { accentBox: { ...box, width: STRIPE_WIDTH }, textBox, dividerMargin };
 }
 
 function estimateHeight(text, fontSize, width) {
@@ -70,7 +81,7 @@ export function fitLabelFontSizes({ name, details }, sheetLayout) {
   const detailWidth = textBox.width / DETAIL_WIDTH_RATIO;
   const detailFontSize = Math.max(
     MIN_FONT_SIZE,
-    Math.min(9, textBox.height / 8, getSingleLineFontSize(details, detailWidth)),
+    Math.min(MAX_DETAIL_FONT_SIZE, textBox.height / 8, getSingleLineFontSize(details, detailWidth)),
   );
   const detailsHeight = details.reduce(
     (height, detail) => height + estimateHeight(detail, detailFontSize, detailWidth),
@@ -79,7 +90,7 @@ export function fitLabelFontSizes({ name, details }, sheetLayout) {
   const nameFontSize = fitNameFontSize(name, {
     width: textBox.width,
     height: textBox.height - detailsHeight,
-    maxFontSize: Math.min(22, textBox.height / 3.5),
+    maxFontSize: Math.min(MAX_NAME_FONT_SIZE, textBox.height / 3.5),
   });
   return { nameFontSize, detailFontSize };
 }

@@ -15,8 +15,9 @@ export function getSheetLayout(sheet, { isRtl }) {
     };
   });
   return {
-    pageWidth: toPoints(sheet.pageWidth),
-    pageHeight: toPoints(sheet.pageHeight),
+    // Android's print engine takes a page size in whole points.
+    pageWidth: Math.round(toPoints(sheet.pageWidth)),
+    pageHeight: Math.round(toPoints(sheet.pageHeight)),
     labelWidth: toPoints(sheet.labelWidth),
     labelHeight: toPoints(sheet.labelHeight),
     isRound: sheet.shape === 'circle',

@@ -5,17 +5,16 @@ import { formatPercentage, renderSheetDocument } from './sheetDocumentHtml';
 
 function renderLabelCss(sheetLayout) {
   const { labelWidth, labelHeight, isRound, isRtl } = sheetLayout;
-  const { inset, dividerMargin, textBox } = getLabelFrame(sheetLayout);
-  const { ringWidth, stripeWidth, dividerWidth, dividerHeight } = LABEL_STYLE;
+  const { accentBox, textBox, dividerMargin } = getLabelFrame(sheetLayout);
+  const { ringWidth, dividerWidth, dividerHeight } = LABEL_STYLE;
   const startSide = isRtl ? 'right' : 'left';
   const renderBox = ({ start, top, width, height }) =>
     `${startSide}: ${formatPercentage(start, labelWidth)}; top: ${formatPercentage(top, labelHeight)};
   width: ${formatPercentage(width, labelWidth)}; height: ${formatPercentage(height, labelHeight)};`;
-  const accentBox = { start: inset, top: inset, height: labelHeight - 2 * inset };
 
   return `.outline { outline: 0.5pt solid ${LABEL_STYLE.guideColor}; outline-offset: -0.25pt; }
-.ring { ${renderBox({ ...accentBox, width: accentBox.height })} border: ${ringWidth}pt solid; border-radius: 50%; }
-.stripe { ${renderBox({ ...accentBox, width: stripeWidth })} background: currentColor; border-radius: ${stripeWidth}pt; }
+.ring { ${renderBox(accentBox)} border: ${ringWidth}pt solid; border-radius: 50%; }
+.stripe { ${renderBox(accentBox)} background: currentColor; border-radius: ${accentBox.width}pt; }
 .text { ${renderBox(textBox)} display: flex; flex-direction: column; justify-content: center;
   text-align: ${isRound ? 'center' : startSide}; line-height: ${LABEL_STYLE.lineHeight}; overflow-wrap: break-word; }
 .name { font-family: Georgia, 'Noto Serif', serif; font-weight: bold; }

@@ -31,7 +31,7 @@ export function renderSheetDocument({ pages, sheetLayout, locale, title, css }) 
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)}</title>
 <style>
-@page { size: ${Math.round(pageWidth)}pt ${Math.round(pageHeight)}pt; margin: 0; }
+@page { size: ${pageWidth}pt ${pageHeight}pt; margin: 0; }
 * { box-sizing: border-box; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${LABEL_STYLE.inkColor}; font-family: Helvetica, Roboto, Arial, sans-serif; }

@@ -9,11 +9,7 @@ import { shareExportFile } from './exportFiles';
 
 // Android's print dialog takes no page size with HTML, so printing goes through a PDF as well.
 function createPdf({ printer }, html, { pageWidth, pageHeight }) {
-  return printer.createPdf({
-    html,
-    widthPt: Math.round(pageWidth),
-    heightPt: Math.round(pageHeight),
-  });
+  return printer.createPdf({ html, widthPt: pageWidth, heightPt: pageHeight });
 }
 
 /** Resolves with the batches, each with the `bestBy` that the pantry shows or will show. */

@@ -13,6 +13,7 @@ describe('parseBatchPayload', () => {
     ['a byte order mark', `\ufeff${JSON.stringify(batchFile)}`],
     ['CRLF line endings', JSON.stringify(batchFile, null, 2).replaceAll('\n', '\r\n')],
     ['tab indentation', JSON.stringify(batchFile, null, '\t')],
+    ['a capitalized recipeId', serializeWithBatch({ recipeId: 'Peaches' })],
     ['unknown keys', serializeWithBatch({ origin: 'local', sessionId: 'session-1' })],
   ])('reads a version 1 file with %s', (_, text) => {
     expect(parseBatchPayload(text)).toEqual({ payload: batchFile });

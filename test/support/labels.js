@@ -1,9 +1,8 @@
-import labelSheets from '../../src/content/labelSheets.json';
 import { getSheetLayout } from '../../src/domain/labelSheetLayout';
+import { resolveLabelSheet } from '../../src/domain/labelSheets';
 
 export function buildSheetLayout(sheetId, { isRtl = false } = {}) {
-  const sheet = labelSheets.find(({ id }) => id === sheetId);
-  return getSheetLayout(sheet, { isRtl });
+  return getSheetLayout(resolveLabelSheet(sheetId), { isRtl });
 }
 
 export function buildLabel(overrides) {

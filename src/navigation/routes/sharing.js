@@ -1,2 +1,5 @@
-// Route name: () => require('../../screens/NameScreen').default
-export const sharingRoutes = {};
+export const sharingRoutes = {
+  Labels: () => require('../../screens/LabelsScreen').default,
+  ShareBatch: () => require('../../screens/ShareBatchScreen').default,
+  Import: () => require('../../screens/ImportScreen').default,
+};

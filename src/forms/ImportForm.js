@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../components/Banner';
+import BatchProcessCard from '../components/BatchProcessCard';
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import CheckboxRow from '../components/CheckboxRow';
+import ProcessShortfallBanner from '../components/ProcessShortfallBanner';
+import RadioRow from '../components/RadioRow';
+import ReceivedBatchCard from '../components/ReceivedBatchCard';
+import SaveErrorBanner from '../components/SaveErrorBanner';
+import Screen from '../components/Screen';
+import { countSealedJars } from '../domain/batchPayload';
+import { MAX_LOCATION_LENGTH } from '../domain/limits';
+import useAnnouncement from '../hooks/useAnnouncement';
+import useSaveAction from '../hooks/useSaveAction';
+import useServiceContext from '../hooks/useServiceContext';
+import { importBatch } from '../services/batchImport';
+import { spacing } from '../theme';
+import FormField from './FormField';
+import { createLengthRule } from './lengthRule';
+import LocationField from './LocationField';
+
+/** Shows the `preview` of a received batch and saves it. `onImported` receives the batch's id. */
+export default function ImportForm({ preview, onImported, onCancel }) {
+  const { payload, shortfall, isDuplicate, hasPantryItem } = preview;
+  const { t } = useTranslation();
+  const serviceContext = useServiceContext();
+  const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { location: '' } });
+  const [shouldKeepBoth, setShouldKeepBoth] = useState(false);
+  const [isPantryChecked, setIsPantryChecked] = useState(!shortfall);
+
+  const isReplacing = isDuplicate && !shouldKeepBoth;
+  const canAddToPantry = countSealedJars(payload) > 0 && !(isReplacing && hasPantryItem);
+  const shouldAddToPantry = canAddToPantry && isPantryChecked;
+
+  async function saveBatch({ location } = {}) {
+    const options = { payload, shouldKeepBoth, shouldAddToPantry, location };
+    onImported(await importBatch(serviceContext, options));
+  }
+  // A hidden location field is not validated.
+  const { save, isSaving, hasSaveFailed } = useSaveAction(
+    shouldAddToPantry ? handleSubmit(saveBatch) : saveBatch,
+  );
+  // A shortfall announces itself, and a second announcement would interrupt it.
+  useAnnouncement(!shortfall && t('import.preview'));
+
+  const actionBar = (
+    <>
+      <SaveErrorBanner isVisible={hasSaveFailed} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          isDisabled={isSaving}
+          onPress={onCancel}
+        />
+        <Button
+          label={t(isReplacing ? 'import.replace' : 'common.save')}
+          isBusy={isSaving}
+          onPress={save}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen title={t('import.preview')} actionBar={actionBar}>
+      {shortfall && <ProcessShortfallBanner shortfall={shortfall} gauge={payload.batch.gauge} />}
+      {isDuplicate && (
+        <>
+          <Banner tone="warning" icon="copy-outline" title={t('import.duplicate')} />
+          <View role="radiogroup" aria-label={t('import.duplicate')} style={styles.options}>
+            <RadioRow
+              label={t('import.replace')}
+              detail={t('import.replaceHint')}
+              isSelected={!shouldKeepBoth}
+              onPress={() => setShouldKeepBoth(false)}
+            />
+            <RadioRow
+              label={t('import.keepBoth')}
+              isSelected={shouldKeepBoth}
+              onPress={() => setShouldKeepBoth(true)}
+            />
+          </View>
+        </>
+      )}
+      <ReceivedBatchCard payload={payload} />
+      {payload.seals === null && !isReplacing && <Banner message={t('import.sealCheckPending')} />}
+      {canAddToPantry && (
+        <CheckboxRow
+          label={t('import.addToPantry')}
+          isChecked={shouldAddToPantry}
+          onChange={setIsPantryChecked}
+        />
+      )}
+      {shouldAddToPantry && (
+        <FormField
+          component={LocationField}
+          control={control}
+          name="location"
+          rules={createLengthRule(t, MAX_LOCATION_LENGTH)}
+        />
+      )}
+      <BatchProcessCard batch={payload.batch} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.small },
+});
