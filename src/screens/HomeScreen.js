@@ -5,6 +5,7 @@ import AppLogo from '../components/AppLogo';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
+import NextStepCard from '../components/NextStepCard';
 import QuickLink from '../components/QuickLink';
 import RestoredAltitudeBanner from '../components/RestoredAltitudeBanner';
 import Screen from '../components/Screen';
@@ -44,6 +45,7 @@ export default function HomeScreen({ navigation }) {
       }
     >
       <RestoredAltitudeBanner />
+      <NextStepCard />
       <View style={styles.quickLinks}>
         <QuickLink
           icon="book-outline"
