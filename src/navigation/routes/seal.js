@@ -1,2 +1,4 @@
-// Route name: () => require('../../screens/NameScreen').default
-export const sealRoutes = {};
+export const sealRoutes = {
+  SealCheck: () => require('../../screens/SealCheckScreen').default,
+  Troubleshooting: () => require('../../screens/TroubleshootingScreen').default,
+};

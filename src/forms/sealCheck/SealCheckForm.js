@@ -1,0 +1,76 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import RichText from '../../components/RichText';
+import SaveErrorBanner from '../../components/SaveErrorBanner';
+import SealCheckFrame from '../../components/sealCheck/SealCheckFrame';
+import UnsealedJarAdvice from '../../components/sealCheck/UnsealedJarAdvice';
+import UnsavedChangesDialog from '../../components/UnsavedChangesDialog';
+import { getRecipe } from '../../content';
+import { MAX_LOCATION_LENGTH } from '../../domain/limits';
+import { countSeals, markRemainingSealed } from '../../domain/sealCheck';
+import useSaveAction from '../../hooks/useSaveAction';
+import useServiceContext from '../../hooks/useServiceContext';
+import { saveSealCheck } from '../../services/sealCheck';
+import FormField from '../FormField';
+import { createLengthRule } from '../lengthRule';
+import LocationField from '../LocationField';
+import SealGrid from './SealGrid';
+
+export default function SealCheckForm({ batch }) {
+  const { t } = useTranslation();
+  const serviceContext = useServiceContext();
+  const { control, formState, handleSubmit } = useForm({
+    mode: 'onChange',
+    defaultValues: { seals: Array(batch.jarCount).fill(null), location: '' },
+  });
+  const { value: seals, onChange: setSeals } = useController({ control, name: 'seals' }).field;
+  const { sealedCount, unsealedCount, unmarkedCount } = countSeals(seals);
+
+  const { save, isSaving, hasSaveFailed } = useSaveAction(async (values) => {
+    await saveSealCheck(serviceContext, { batchId: batch.id, ...values });
+    serviceContext.platform.haptics.playSuccess();
+  });
+
+  function getSaveLabel() {
+    if (unmarkedCount > 0) return t('sealCheck.markEveryJar');
+    return sealedCount > 0 ? t('sealCheck.addToPantry', { count: sealedCount }) : t('common.save');
+  }
+
+  const actionBar = (
+    <>
+      <SaveErrorBanner isVisible={hasSaveFailed} />
+      <Button
+        label={getSaveLabel()}
+        isDisabled={unmarkedCount > 0}
+        isBusy={isSaving}
+        onPress={handleSubmit(save)}
+      />
+    </>
+  );
+
+  return (
+    <SealCheckFrame batch={batch} actionBar={actionBar}>
+      <RichText i18nKey="sealCheck.instructions" color="secondaryText" />
+      <SealGrid seals={seals} artwork={getRecipe(batch.recipeId)?.artwork} onChange={setSeals} />
+      {unmarkedCount > 0 && (
+        <Button
+          variant="secondary"
+          icon="checkmark-done"
+          label={t('sealCheck.markRest')}
+          onPress={() => setSeals(markRemainingSealed(seals))}
+        />
+      )}
+      {unsealedCount > 0 && <UnsealedJarAdvice batch={batch} unsealedCount={unsealedCount} />}
+      {sealedCount > 0 && (
+        <FormField
+          component={LocationField}
+          control={control}
+          name="location"
+          rules={createLengthRule(t, MAX_LOCATION_LENGTH)}
+        />
+      )}
+      <UnsavedChangesDialog hasUnsavedChanges={formState.isDirty} />
+    </SealCheckFrame>
+  );
+}
