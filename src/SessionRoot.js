@@ -1,12 +1,9 @@
 import ActiveSessionProvider from './components/ActiveSessionProvider';
 import TimerMonitor from './components/TimerMonitor';
 import useActiveSession from './hooks/useActiveSession';
-import { navigationRef } from './navigation/navigationRef';
+import { openRoute } from './navigation/openRoute';
 
-function openSession() {
-  // The navigator is not mounted while the crash screen shows.
-  if (navigationRef.isReady()) navigationRef.navigate('Session', undefined, { pop: true });
-}
+const openSession = () => openRoute({ name: 'Session' });
 
 function ActiveTimerMonitor() {
   const { session } = useActiveSession();

@@ -17,6 +17,7 @@ export default function TopOverlay({ label, onClose, children }) {
   return (
     <Modal
       aria-label={label}
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}

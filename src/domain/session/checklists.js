@@ -1,7 +1,7 @@
 import { getSessionSchedule } from './choices';
 import { getStepId } from './steps';
 
-export function getEquipmentCheckIds(session, recipe) {
+function getEquipmentCheckIds(session, recipe) {
   return [
     session.method === 'pressure' ? 'pressureCanner' : 'waterBathCanner',
     'tools',
@@ -12,20 +12,22 @@ export function getEquipmentCheckIds(session, recipe) {
   ];
 }
 
-/** Returns the entries of `recipe.requiredChecks` that apply to the session's jars. */
-export function getRecipeChecks(session, recipe) {
-  return recipe.requiredChecks;
-}
-
-function getFillCheckIds(session, recipe) {
-  return [...getRecipeChecks(session, recipe).map((check) => check.id), 'headspace'];
+/** Returns the Fill step's checks for the session's jar size: content texts, each with an `id`. */
+export function getFillChecks(session, recipe) {
+  const headspaceCheck = {
+    id: 'headspace',
+    key: 'session.fill.headspace',
+    values: { length: { amount: recipe.headspaceIn, unit: 'in' } },
+  };
+  const isApplicable = ({ jarSizes }) => !jarSizes || jarSizes.includes(session.jarSize);
+  return [...recipe.requiredChecks.filter(isApplicable), headspaceCheck];
 }
 
 /** Returns the ids that must be ticked in `session.checklist` to pass the current step. */
 export function getCheckIds(session, recipe) {
   const stepId = getStepId(session);
   if (stepId === 'equipment') return getEquipmentCheckIds(session, recipe);
-  return stepId === 'fill' ? getFillCheckIds(session, recipe) : [];
+  return stepId === 'fill' ? getFillChecks(session, recipe).map((check) => check.id) : [];
 }
 
 /** Returns whether the jars, equipment or fill step has every answer that it needs. */

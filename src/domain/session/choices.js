@@ -15,6 +15,11 @@ export function assertJarCount(jarCount) {
   }
 }
 
+/** Returns the jar sizes that are tested for `pack`, or for any pack while `pack` is null. */
+export function getOfferedJarSizes(recipe, pack) {
+  return pack === null ? recipe.jarSizes : getJarSizes(recipe, pack);
+}
+
 function resolvePack(recipe, pack) {
   if (recipe.packs.length === 1) return recipe.packs[0];
   return recipe.packs.includes(pack) ? pack : null;
@@ -27,7 +32,7 @@ function resolvePack(recipe, pack) {
 export function applyChoices(session, choices, recipe) {
   const getChoice = (name) => choices[name] ?? session[name];
   const pack = resolvePack(recipe, getChoice('pack'));
-  const jarSizes = pack === null ? recipe.jarSizes : getJarSizes(recipe, pack);
+  const jarSizes = getOfferedJarSizes(recipe, pack);
   assertJarCount(getChoice('jarCount'));
 
   const answers = {

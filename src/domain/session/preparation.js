@@ -27,3 +27,8 @@ export function getWaterCover(processMinutes) {
 export function isSmallPressureLoad({ method, jarSize, jarCount }) {
   return method === 'pressure' && jarSize !== null && jarCount < MIN_PRESSURE_LOAD[jarSize];
 }
+
+/** Returns how long a pressure canner with no dial and no lid lock takes to lose its pressure. */
+export function getDepressurizeMinutes(jarSize) {
+  return jarSize === 'quart' ? 45 : 30;
+}

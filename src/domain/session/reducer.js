@@ -21,11 +21,6 @@ export function canGoBack(session) {
   return session.stepIndex > 0 && session.timerStartedAt === null;
 }
 
-/** Air re-enters a canner that has lost all pressure, so the vent step can be repeated. */
-export function canRepeatVent(session, nowMs) {
-  return getTimerCondition(session) === 'pressure' && getSessionPhase(session, nowMs) === 'waiting';
-}
-
 /** The wait in the canner is over once its timer is complete, or has passed without a timer. */
 export function canLeaveCoolStep(session, nowMs) {
   if (getStepId(session) !== 'cool') return false;
@@ -58,13 +53,15 @@ const ACTION_HANDLERS = {
     return { ...session, checklist: { ...session.checklist, [checkId]: isChecked } };
   },
 
-  goForward(session, action, { recipe, nowMs }) {
+  /** `choices` are answers on screen that an earlier, failed write may not have stored. */
+  goForward(session, { choices = {} }, { recipe, nowMs }) {
     if (canLeaveCoolStep(session, nowMs)) return moveStep(session, 1);
     const stepId = getStepId(session);
-    if (!PREPARATION_STEP_IDS.includes(stepId) || !isStepAnswered(session, recipe)) return null;
+    const answered = ACTION_HANDLERS.choose(session, { choices }, { recipe }) ?? session;
+    if (!PREPARATION_STEP_IDS.includes(stepId) || !isStepAnswered(answered, recipe)) return null;
     // Going back to Fill and forward again does not renew the two hours.
     const idleSince = session.idleSince ?? (stepId === 'fill' ? nowMs : null);
-    return { ...moveStep(session, 1), idleSince };
+    return { ...moveStep(answered, 1), idleSince };
   },
 
   goBack(session) {
@@ -105,18 +102,20 @@ const ACTION_HANDLERS = {
       : { ...moveStep(session, 1), idleSince: session.timerEndsAt };
   },
 
-  repeatVent(session, action, { nowMs }) {
-    return canRepeatVent(session, nowMs) ? moveStep(session, -1) : null;
+  /** Air can re-enter a canner that has lost all of its pressure. */
+  repeatVent(session, action, { phase }) {
+    if (phase !== 'waiting' || getTimerCondition(session) !== 'pressure') return null;
+    return moveStep(session, -1);
   },
 
   dismissAlarm(session, action, { phase, nowMs }) {
     return phase === 'complete' ? { ...session, alarmDismissedAt: nowMs } : null;
   },
 
-  editResult(session, { jarCount = session.jarCount, lot = session.lot }) {
+  editResult(session, { jarCount = session.jarCount, lot = session.lot ?? '' }) {
     if (getStepId(session) !== 'finish') return null;
     assertJarCount(jarCount);
-    return { ...session, jarCount, lot };
+    return { ...session, jarCount, lot: lot.trim() };
   },
 
   finish(session, action) {

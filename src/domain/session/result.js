@@ -34,7 +34,7 @@ export function createSessionBatch({ id, session, name, nowMs }) {
     processEndedAt: session.processEndedAt,
     finishedAt: Math.min(nowMs, session.processEndedAt + MAX_IDLE_MS),
     origin: 'local',
-    lot: (session.lot ?? '').trim(),
+    lot: session.lot,
     notes: '',
   };
 }

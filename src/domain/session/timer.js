@@ -81,3 +81,8 @@ export function getTimerCondition(session) {
   };
   return conditionsByStepId[getStepId(session)] ?? null;
 }
+
+/** Returns whether the vent or process timer that is now waiting has already run once. */
+export function isTimerRestart(session) {
+  return getStepId(session) === 'vent' ? session.timerStartedAt !== null : session.restartCount > 0;
+}

@@ -1,2 +1,3 @@
-// Route name: () => require('../../screens/NameScreen').default
-export const sessionRoutes = {};
+export const sessionRoutes = {
+  Session: () => require('../../screens/SessionScreen').default,
+};

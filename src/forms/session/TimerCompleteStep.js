@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import { getStepId } from '../../domain/session/steps';
+import useSessionAction from '../../hooks/useSessionAction';
+import useTimerValues from '../../hooks/useTimerValues';
+import { spacing } from '../../theme';
+import { getConditionKeys } from './conditionKeys';
+import HeldButtons from './HeldButtons';
+import ScheduleFigures from './ScheduleFigures';
+import StepFrame from './StepFrame';
+import TimeCompleteCard from './TimeCompleteCard';
+
+/** Elapsed time says nothing about the stove, so the user confirms that the condition held. */
+export default function TimerCompleteStep({ session }) {
+  const { t } = useTranslation();
+  const { dispatch, hasSaveFailed } = useSessionAction(session);
+  const values = useTimerValues(session);
+
+  const actions = (
+    <HeldButtons
+      onHeld={() => dispatch('confirmTimer')}
+      onNotHeld={() => dispatch('interruptTimer')}
+    />
+  );
+
+  return (
+    <StepFrame session={session} hasSaveFailed={hasSaveFailed} actions={actions}>
+      <TimeCompleteCard session={session} />
+      {getStepId(session) === 'process' && <ScheduleFigures session={session} />}
+      <AppText variant="screenTitle" isCentered style={styles.question}>
+        {t(getConditionKeys(session).question, values)}
+      </AppText>
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { marginVertical: 'auto', paddingHorizontal: spacing.small },
+});
