@@ -1,10 +1,15 @@
 import { useFonts } from 'expo-font';
 import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import AppContent from './AppContent';
+import DirectionView from './components/DirectionView';
+import FormattersProvider from './components/FormattersProvider';
 import SettingsProvider from './components/SettingsProvider';
 import { ServiceContext } from './hooks/contexts';
 import usePlatform from './hooks/usePlatform';
+import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
 import { initializeApp } from './services/initializeApp';
+import { ThemeProvider } from './theme';
 import { fontAssets } from './theme/fonts';
 
 /** Keeps the splash screen up until the fonts, the database and the settings are ready. */
@@ -28,8 +33,15 @@ export default function AppStartup() {
     return null;
   }
   if (startup.errorCode) {
-    // The database error screen needs ThemeProvider, FormattersProvider and DirectionView above it.
-    throw new Error(`Cannot open the database: ${startup.errorCode}`);
+    return (
+      <ThemeProvider>
+        <FormattersProvider unit={startup.settings.unit}>
+          <DirectionView style={StyleSheet.absoluteFill}>
+            <DatabaseErrorScreen errorCode={startup.errorCode} onRetry={initialize} />
+          </DirectionView>
+        </FormattersProvider>
+      </ThemeProvider>
+    );
   }
   return (
     <ServiceContext value={startup.serviceContext}>

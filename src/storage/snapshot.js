@@ -7,7 +7,7 @@ import { PANTRY_ITEM_TABLE } from './pantryItemRepository';
 import { PHOTO_TABLE } from './photoRepository';
 import { getColumnNames } from './rows';
 import { SESSION_TABLE } from './sessionRepository';
-import { SETTINGS_TABLE } from './settingsRepository';
+import { getSettings, SETTINGS_TABLE } from './settingsRepository';
 
 const TABLES = [
   SETTINGS_TABLE,
@@ -38,7 +38,8 @@ async function hasExpectedSchema(connection) {
 async function isIntact(connection) {
   const integrity = await connection.getFirstAsync('PRAGMA integrity_check');
   const brokenReference = await connection.getFirstAsync('PRAGMA foreign_key_check');
-  return integrity.integrity_check === 'ok' && !brokenReference;
+  const settings = await getSettings(connection);
+  return integrity.integrity_check === 'ok' && !brokenReference && settings !== null;
 }
 
 async function upgradeSnapshot(connection) {

@@ -1,2 +1,5 @@
-// Route name: () => require('../../screens/NameScreen').default
-export const dataRoutes = {};
+export const dataRoutes = {
+  Backup: () => require('../../screens/BackupScreen').default,
+  Restore: () => require('../../screens/RestoreScreen').default,
+  RestoreComplete: () => require('../../screens/RestoreCompleteScreen').default,
+};

@@ -78,6 +78,7 @@ test.each([
     () => runSql('PRAGMA ignore_check_constraints = ON; UPDATE settings SET altitudeFt = -1'),
   ],
   ['a photo row without a batch', 'damaged', () => runSql("UPDATE photo SET batchId = 'none'")],
+  ['a database without settings', 'damaged', () => runSql('DELETE FROM settings')],
   ['a newer archive version', 'newerVersion', () => setManifest({ version: 2 })],
   ['a newer schema version', 'newerVersion', () => runSql('PRAGMA user_version = 999')],
   ['an entry named ../x', 'unsafeEntry', () => setEntry('../x', 'x')],

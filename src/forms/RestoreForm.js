@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import DataIntro from '../components/backup/DataIntro';
+import DataSummaryCard from '../components/backup/DataSummaryCard';
+import RestoreDialog from '../components/backup/RestoreDialog';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import DetailRow from '../components/DetailRow';
+import Screen from '../components/Screen';
+import { MAX_BACKUP_BYTES } from '../domain/limits';
+import useAnnouncement from '../hooks/useAnnouncement';
+import useFileSizeFormatter from '../hooks/useFileSizeFormatter';
+import useFormatters from '../hooks/useFormatters';
+import usePlatform from '../hooks/usePlatform';
+import useSaveAction from '../hooks/useSaveAction';
+import { readBackup } from '../services/backup/readBackup';
+
+/**
+ * Picks and previews a backup, then calls `onRestore({ backup, onProgress })` after a confirmation.
+ * It needs neither a database nor a navigator. `children` appear below the preview.
+ */
+export default function RestoreForm({
+  confirmMessage,
+  hasActiveSession,
+  onRestore,
+  onBack,
+  children,
+}) {
+  const { t } = useTranslation();
+  const platform = usePlatform();
+  const { formatDate } = useFormatters();
+  const formatFileSize = useFileSizeFormatter();
+  const [{ backup, errorCode }, setReadResult] = useState({});
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [progress, setProgress] = useState(null);
+  useAnnouncement(backup && t('backup.contents'));
+
+  const selection = useSaveAction(async () => {
+    const file = await platform.documentPicker.pickFile();
+    if (!file) return;
+    // Releases the previous archive before the next one is loaded.
+    setReadResult({});
+    setReadResult(await readBackup({ platform }, file));
+  });
+
+  const restoration = useSaveAction(async () => {
+    setProgress(null);
+    try {
+      await onRestore({ backup, onProgress: setProgress });
+    } finally {
+      setIsDialogOpen(false);
+    }
+  });
+
+  const refusalCode = selection.hasSaveFailed ? 'unreadable' : errorCode;
+  const actionBar = (
+    <>
+      {refusalCode && (
+        <Banner
+          tone="danger"
+          title={t('restore.refused')}
+          message={t(`restore.errors.${refusalCode}`, { size: formatFileSize(MAX_BACKUP_BYTES) })}
+          isAnnounced
+        />
+      )}
+      {backup && restoration.hasSaveFailed && (
+        <Banner tone="danger" message={t('restore.failed')} isAnnounced />
+      )}
+      {backup && <Button label={t('restore.start')} onPress={() => setIsDialogOpen(true)} />}
+      <Button
+        variant={backup ? 'text' : 'primary'}
+        icon="folder-open-outline"
+        label={t(selection.isSaving ? 'restore.checking' : 'restore.choose')}
+        isBusy={selection.isSaving}
+        onPress={selection.save}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('restore.title')} actionBar={actionBar} onBack={onBack}>
+      {backup ? (
+        <>
+          <DataSummaryCard
+            title={t('backup.contents')}
+            stripeColor="success"
+            summary={backup.summary}
+          >
+            <DetailRow label={t('restore.made')} value={formatDate(backup.summary.createdAt)} />
+          </DataSummaryCard>
+          {children}
+        </>
+      ) : (
+        <DataIntro icon="arrow-undo" title={t('restore.heading')} message={t('restore.intro')} />
+      )}
+      {isDialogOpen && (
+        <RestoreDialog
+          message={confirmMessage}
+          hasActiveSession={hasActiveSession}
+          isRestoring={restoration.isSaving}
+          progress={progress}
+          onConfirm={restoration.save}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
