@@ -7,6 +7,19 @@ import ContentText from './ContentText';
 import ListRow from './ListRow';
 import SourceLink from './SourceLink';
 
+const ICONS_BY_TOPIC_ID = {
+  botulism: 'medkit',
+  interrupted: 'speedometer-outline',
+  forgotAcid: 'flask-outline',
+  wrongProcess: 'timer-outline',
+  notSealed: 'disc-outline',
+  jarBroke: 'flash-outline',
+  liquidLost: 'water-outline',
+  partialJar: 'beaker-outline',
+  sealFailedOnShelf: 'file-tray-stacked-outline',
+  spoilage: 'trash-outline',
+};
+
 export default function TroubleshootingTopic({ topic, isInitiallyExpanded }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -18,7 +31,7 @@ export default function TroubleshootingTopic({ topic, isInitiallyExpanded }) {
     <Card isFlush style={isEmergency && emergencyStyle}>
       <ListRow
         aria-expanded={isExpanded}
-        icon={isEmergency && 'medkit'}
+        icon={ICONS_BY_TOPIC_ID[topic.id]}
         label={t(title)}
         detail={isEmergency && t('help.emergency')}
         endIcon={isExpanded ? 'chevron-up' : 'chevron-down'}

@@ -17,7 +17,7 @@ const CONTENT_GETTERS = {
   }),
   sealLast: ({ batchId, name, deadlineAt }, { formatDateTime }) => ({
     title: name,
-    body: i18n.t('notifications.sealLast', { deadline: formatDateTime(deadlineAt) }),
+    body: i18n.t('sealCheck.deadline', { deadline: formatDateTime(deadlineAt) }),
     route: getSealCheckRoute(batchId),
   }),
   reminder: ({ bestBy, names }, { formatDate }) => ({

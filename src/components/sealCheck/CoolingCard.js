@@ -3,6 +3,7 @@ import { getSealCheckTimes } from '../../domain/sealCheck';
 import useCoolingStatus from '../../hooks/useCoolingStatus';
 import useFormatters from '../../hooks/useFormatters';
 import AppText from '../AppText';
+import Banner from '../Banner';
 import Card from '../Card';
 import ProgressBar from '../ProgressBar';
 import RichText from '../RichText';
@@ -12,6 +13,7 @@ export default function CoolingCard({ batch }) {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormatters();
   const { remainingMs, progress } = useCoolingStatus(batch);
+  const { opensAt, deadlineAt } = getSealCheckTimes(batch);
 
   return (
     <Card>
@@ -20,12 +22,8 @@ export default function CoolingCard({ batch }) {
         {t('sealCheck.readyIn', { time: formatDuration(remainingMs) })}
       </AppText>
       <ProgressBar progress={progress} label={t('batch.seals.cooling')} />
-      <RichText
-        i18nKey="sealCheck.cooling"
-        values={{ time: formatDateTime(getSealCheckTimes(batch).opensAt) }}
-        color="secondaryText"
-        isCentered
-      />
+      <RichText i18nKey="sealCheck.cooling" values={{ time: formatDateTime(opensAt) }} />
+      <Banner message={t('sealCheck.deadline', { deadline: formatDateTime(deadlineAt) })} />
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../hooks/useFormatters';
-import AppText from '../AppText';
 import Button from '../Button';
-import Card from '../Card';
 import DetailRow from '../DetailRow';
 import RichText from '../RichText';
+import TitledCard from '../TitledCard';
 
 // USDA Complete Guide to Home Canning (2015), pp. 1-6 and 1-26.
 const STORAGE_TEMPERATURE = { amount: 50, maxAmount: 70, unit: 'fahrenheit' };
@@ -17,10 +16,7 @@ export default function StorageCard({ pantryItem }) {
   const { id: pantryItemId, jarsLeft, jarSize, location, bestBy } = pantryItem;
 
   return (
-    <Card stripeColor="success">
-      <AppText role="heading" aria-level={3} variant="cardTitle">
-        {t('batch.inPantry')}
-      </AppText>
+    <TitledCard title={t('batch.inPantry')} stripeColor="success">
       <RichText
         i18nKey="sealCheck.storage"
         values={{ temperature: formatQuantity(STORAGE_TEMPERATURE) }}
@@ -34,6 +30,6 @@ export default function StorageCard({ pantryItem }) {
         isCompact
         onPress={() => navigation.navigate('PantryItem', { pantryItemId })}
       />
-    </Card>
+    </TitledCard>
   );
 }

@@ -14,7 +14,7 @@ import Banner from '../Banner';
 import Button from '../Button';
 
 const PRESENTATION_BY_ADVICE = {
-  refrigerateOrReprocess: { tone: 'warning', topicId: 'lidNotSealed' },
+  refrigerateOrReprocess: { tone: 'warning', topicId: 'notSealed' },
   discard: { tone: 'danger', topicId: 'spoilage' },
 };
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -27,8 +28,11 @@ export default function SealCheckForm({ batch }) {
   const { value: seals, onChange: setSeals } = useController({ control, name: 'seals' }).field;
   const { sealedCount, unsealedCount, unmarkedCount } = countSeals(seals);
 
+  // Keeps the button busy until the screen has reloaded and replaced this form with the result.
+  const [isSaved, setIsSaved] = useState(false);
   const { save, isSaving, hasSaveFailed } = useSaveAction(async (values) => {
     await saveSealCheck(serviceContext, { batchId: batch.id, ...values });
+    setIsSaved(true);
     serviceContext.platform.haptics.playSuccess();
   });
 
@@ -43,7 +47,7 @@ export default function SealCheckForm({ batch }) {
       <Button
         label={getSaveLabel()}
         isDisabled={unmarkedCount > 0}
-        isBusy={isSaving}
+        isBusy={isSaving || isSaved}
         onPress={handleSubmit(save)}
       />
     </>
