@@ -24,6 +24,14 @@ test.each(['interrupted', 'forgotAcid', 'wrongProcess', 'notSealed', 'liquidLost
   },
 );
 
+// USDA's rule is 10 minutes plus 1 per 1,000 ft, and the highest supported altitude is 10,000 ft.
+test.each(['interrupted', 'forgotAcid', 'wrongProcess', 'liquidLost'])(
+  '%s requires a 20-minute boil before tasting refrigerated food',
+  (topicId) => {
+    expect(getDistinctValues(topicId, 'time')).toEqual(['20 min']);
+  },
+);
+
 test('botulism is the only emergency topic', () => {
   const emergencyTopics = troubleshootingTopics.filter((topic) => topic.isEmergency);
   expect(emergencyTopics.map((topic) => topic.id)).toEqual(['botulism']);
