@@ -25,7 +25,8 @@ export default function BatchProcessCard({ batch }) {
         <AppText role="heading" aria-level={2} variant="cardTitle">
           {t('batch.process.title')}
         </AppText>
-        {method && <MethodBadges recipe={{ method }} />}
+        {/* Unless lowAcid is false, the badge says Pressure whatever the method. */}
+        {method && <MethodBadges recipe={{ method, lowAcid: false }} />}
       </View>
       {figures.length > 0 ? (
         <FigureRow figures={figures} />

@@ -28,7 +28,7 @@ export default function GroupedList({
     <FlatList
       data={records}
       renderItem={renderItem}
-      contentContainerStyle={[contentStyle, contentContainerStyle]}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       {...listProps}
@@ -37,5 +37,6 @@ export default function GroupedList({
 }
 
 const styles = StyleSheet.create({
+  content: { ...contentStyle },
   item: { gap: spacing.gap },
 });

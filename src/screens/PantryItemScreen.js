@@ -7,16 +7,16 @@ import Card from '../components/Card';
 import CheckboxRow from '../components/CheckboxRow';
 import DeleteRow from '../components/DeleteRow';
 import ListRow from '../components/ListRow';
-import NumberStepper from '../components/NumberStepper';
 import InspectionAdvice from '../components/pantry/InspectionAdvice';
 import RecordLoader from '../components/RecordLoader';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import UnsavedChangesDialog from '../components/UnsavedChangesDialog';
 import { REMINDER_LEAD_DAYS } from '../domain/bestBy';
-import { MAX_JAR_COUNT, MAX_LOCATION_LENGTH } from '../domain/limits';
+import { MAX_LOCATION_LENGTH } from '../domain/limits';
 import DateField from '../forms/DateField';
 import FormField from '../forms/FormField';
+import JarsLeftField from '../forms/JarsLeftField';
 import { createLengthRule } from '../forms/lengthRule';
 import LocationField from '../forms/LocationField';
 import useFormatters from '../hooks/useFormatters';
@@ -54,12 +54,10 @@ function PantryItemEditor({ pantryItem, navigation }) {
   return (
     <Screen title={pantryItem.name} actionBar={actionBar}>
       <FormField
-        component={NumberStepper}
+        component={JarsLeftField}
         control={control}
         name="jarsLeft"
-        label={t('pantry.item.jarsLeft')}
-        min={0}
-        max={MAX_JAR_COUNT}
+        pantryItem={pantryItem}
       />
       <FormField
         component={LocationField}

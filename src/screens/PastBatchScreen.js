@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import NumberStepper from '../components/NumberStepper';
+import RichText from '../components/RichText';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import UnsavedChangesDialog from '../components/UnsavedChangesDialog';
@@ -101,7 +102,9 @@ export default function PastBatchScreen() {
         min={MIN_JAR_COUNT}
         max={MAX_JAR_COUNT}
       />
-      <Banner tone="warning" message={t('pastBatch.safety')} />
+      <Banner tone="warning">
+        <RichText i18nKey="pastBatch.safety" variant="label" color="warningText" />
+      </Banner>
       <UnsavedChangesDialog hasUnsavedChanges={formState.isDirty && !isLeaving} />
     </Screen>
   );

@@ -59,7 +59,7 @@ export default function PantryRow({ pantryItem, nowMs, onPress, onUseOnePress })
   );
 }
 
-// The button wraps below the summary on a narrow screen and with a long or enlarged label.
+// Beside the summary the button keeps its width. When it has to wrap, it fills its own line.
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingVertical: spacing.gap,
   },
-  summary: { flexGrow: 1, flexBasis: 200 },
-  button: { maxWidth: '100%', marginStart: 'auto' },
+  summary: { flexGrow: 100, flexBasis: 190 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

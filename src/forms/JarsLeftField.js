@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Card from '../components/Card';
+import JarArtwork from '../components/JarArtwork';
+import NumberStepper from '../components/NumberStepper';
+import { getRecipe } from '../content';
+import { MAX_JAR_COUNT } from '../domain/limits';
+import useFormatters from '../hooks/useFormatters';
+
+export default function JarsLeftField({ pantryItem, value, onChange }) {
+  const { t } = useTranslation();
+  const { formatJarCount } = useFormatters();
+  return (
+    <Card style={styles.card}>
+      <JarArtwork
+        artwork={getRecipe(pantryItem.recipeId)?.artwork}
+        isEmpty={value === 0}
+        size={80}
+      />
+      <NumberStepper
+        label={t('pantry.item.jarsLeft')}
+        value={value}
+        valueText={formatJarCount(value, pantryItem.jarSize)}
+        min={0}
+        max={MAX_JAR_COUNT}
+        style={styles.stepper}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flex: 1 },
+});
