@@ -13,9 +13,9 @@ export default function MountainArtwork() {
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.infoSurface }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 140" preserveAspectRatio="xMidYMax slice">
         <Circle cx={44} cy={34} r={15} fill={colors.warning} />
-        <Path d="M96 140L168 46L214 96L318 30L360 72V140Z" fill={colors.info} opacity={0.35} />
+        <Path d="M130 140L212 44L254 92L318 30L360 72V140Z" fill={colors.info} opacity={0.35} />
         <Path d="M150 140L254 14L360 132V140Z" fill={mountainColor} />
-        <Path d="M254 14L281 44L266 39L256 50L245 38L230 43Z" fill={colors.paper} />
+        <Path d="M254 19L279 47L266 42L256 53L245 41L232 46Z" fill={colors.paper} />
         <Path d="M0 124H140V140H0Z" fill={colors.info} />
         <Path d="M66 140C110 128 124 82 170 82S250 122 310 140Z" fill={colors.success} />
         <Path d="M170 140C240 136 290 100 360 106V140Z" fill={hillColor} />

@@ -90,7 +90,6 @@ export default function AltitudeForm({ initialValue, hasLargeDetectButton = fals
         onTextChange={handleTextChange}
         onUnitChange={handleUnitChange}
       />
-      {hasLargeDetectButton && detectButton}
       {gpsResult?.errorCode && (
         <Banner
           tone="warning"
@@ -101,6 +100,7 @@ export default function AltitudeForm({ initialValue, hasLargeDetectButton = fals
           isAnnounced
         />
       )}
+      {hasLargeDetectButton && detectButton}
       {gpsResult && !gpsResult.errorCode && (
         <GpsConfirmDialog
           gpsResult={gpsResult}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Field from '../components/Field';
 import SegmentedControl from '../components/SegmentedControl';
 import { MAX_DIAL_ERROR_PSI } from '../domain/processSchedule';
 import useFormatters from '../hooks/useFormatters';
+import { spacing } from '../theme';
 
 const DIRECTIONS = [
   { sign: -1, name: 'low' },
@@ -47,9 +49,14 @@ export default function DialErrorField({ value, onChange }) {
             { value: MAX_DIAL_ERROR_PSI + 1, label: t('dialError.more') },
           ]}
           value={magnitudePsi}
+          style={styles.magnitude}
           onChange={(psi) => onChange(direction.sign * psi)}
         />
       )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  magnitude: { marginTop: spacing.small },
+});

@@ -16,7 +16,11 @@ import { spacing } from '../theme';
 const GUIDE_CITATION =
   'USDA Complete Guide to Home Canning, Agriculture Information Bulletin 539 (2015)';
 const GUIDE_URL = 'https://nchfp.uga.edu/papers/guide/GUIDE01_HomeCan_rev0715.pdf';
-const CREDITS = 'Manrope (SIL OFL) · Ionicons (MIT) · EGM96 (NGA, NASA)';
+const CREDITS = [
+  'Manrope (SIL Open Font License)',
+  'Ionicons (MIT License)',
+  'EGM96 (NGA, NASA)',
+].join('\n');
 
 export default function AboutScreen() {
   const { t } = useTranslation();
@@ -53,7 +57,7 @@ export default function AboutScreen() {
       <Card>
         <AppText>{t('language.machineTranslated')}</AppText>
         <AppText variant="detail" color="secondaryText">
-          {t('about.credits', { credits: CREDITS })}
+          {CREDITS}
         </AppText>
       </Card>
     </Screen>

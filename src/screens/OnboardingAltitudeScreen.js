@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../components/AppText';
+import { useWindowDimensions } from 'react-native';
 import Button from '../components/Button';
+import Card from '../components/Card';
+import FeatureRow from '../components/FeatureRow';
 import MountainArtwork from '../components/MountainArtwork';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
@@ -10,8 +12,12 @@ import usePlatform from '../hooks/usePlatform';
 import useSaveAction from '../hooks/useSaveAction';
 import useSettings from '../hooks/useSettings';
 
+// In a shorter window the artwork would push the field behind the keyboard.
+const ARTWORK_MIN_HEIGHT = 760;
+
 export default function OnboardingAltitudeScreen({ navigation }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const { clock } = usePlatform();
   const { settings, updateSettings } = useSettings();
   const [altitude, setAltitude] = useState({ errorCode: 'empty' });
@@ -36,16 +42,26 @@ export default function OnboardingAltitudeScreen({ navigation }) {
         </>
       }
     >
-      <MountainArtwork />
-      <AppText>{t('altitude.explanation')}</AppText>
+      {height / fontScale >= ARTWORK_MIN_HEIGHT && <MountainArtwork />}
       <AltitudeForm
         initialValue={{ altitudeFt: null, unit: settings.unit }}
         hasLargeDetectButton
         onChange={setAltitude}
       />
-      <AppText variant="detail" color="secondaryText">
-        {t('altitude.unsure')}
-      </AppText>
+      <Card>
+        <FeatureRow
+          icon="thermometer-outline"
+          tone="info"
+          title={t('onboarding.whyTitle')}
+          body={t('altitude.explanation')}
+        />
+        <FeatureRow
+          icon="search-outline"
+          tone="info"
+          title={t('onboarding.unsureTitle')}
+          body={t('onboarding.unsureBody')}
+        />
+      </Card>
     </Screen>
   );
 }

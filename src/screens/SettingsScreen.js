@@ -27,7 +27,7 @@ export default function SettingsScreen({ navigation }) {
       <Card isFlush>
         <ListRow
           icon="archive-outline"
-          label={t('settings.backup')}
+          label={t('backup.title')}
           detail={
             settings.lastBackupAt === null
               ? t('settings.noBackup')

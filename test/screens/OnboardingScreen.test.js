@@ -17,12 +17,15 @@ async function submitAltitude(text) {
   await press('Done');
 }
 
-test('opens the language picker from the first page', async () => {
+test.each([
+  ['Language', 'LanguagePicker'],
+  ['Restore from a backup', 'Restore'],
+])('"%s" on the first page opens %s', async (name, expectedRouteName) => {
   await renderApp({ settings: null });
 
-  await press('Language');
+  await press(name);
 
-  expect(getRouteName()).toBe('LanguagePicker');
+  expect(getRouteName()).toBe(expectedRouteName);
 });
 
 test('does not continue until the disclaimer is acknowledged', async () => {

@@ -51,6 +51,8 @@ test.each([
 test.each([
   ['Altitude', 'Altitude'],
   ['Language', 'LanguagePicker'],
+  ['Backup', 'Backup'],
+  ['Restore from a backup', 'Restore'],
   ['About and safety', 'About'],
 ])('the row "%s" opens %s', async (name, expectedRouteName) => {
   await renderScreen();

@@ -22,7 +22,7 @@ export default function KitchenSection() {
 
   function formatDialError() {
     const magnitudePsi = Math.abs(dialErrorPsi);
-    if (magnitudePsi === 0) return t('dialError.directions.accurate');
+    if (magnitudePsi === 0) return t('dialError.noCorrection');
     if (magnitudePsi > MAX_DIAL_ERROR_PSI) return t('dialError.tooLarge');
     return t(dialErrorPsi > 0 ? 'dialError.readsHighBy' : 'dialError.readsLowBy', {
       pressure: formatPressure(magnitudePsi),
