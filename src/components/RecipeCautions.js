@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import Banner from './Banner';
 import ContentText from './ContentText';
+import Icon from './Icon';
+import TitledCard from './TitledCard';
 
 export default function RecipeCautions({ recipe }) {
   const { t } = useTranslation();
@@ -10,16 +11,18 @@ export default function RecipeCautions({ recipe }) {
     return null;
   }
   return (
-    <Banner tone="warning" title={t('recipeDetail.cautions')}>
-      <View style={styles.list}>
-        {recipe.cautions.map((caution) => (
-          <ContentText key={caution.key} variant="label" color="warningText" text={caution} />
-        ))}
-      </View>
-    </Banner>
+    <TitledCard title={t('recipeDetail.cautions')} stripeColor="warning">
+      {recipe.cautions.map((caution) => (
+        <View key={caution.key} style={styles.row}>
+          <Icon name="warning-outline" size={20} color="warningText" />
+          <ContentText variant="bodyMedium" text={caution} style={styles.text} />
+        </View>
+      ))}
+    </TitledCard>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.small },
+  row: { flexDirection: 'row', gap: spacing.small },
+  text: { flex: 1 },
 });

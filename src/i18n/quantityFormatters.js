@@ -1,7 +1,15 @@
 import { convertFeetToMeters } from '../domain/altitude';
 import { convertToMetric, getBracketLimitM, JAR_VOLUMES_ML } from '../domain/metric';
 
-const FRACTION_GLYPHS = { 0.13: '⅛', 0.25: '¼', 0.33: '⅓', 0.5: '½', 0.67: '⅔', 0.75: '¾' };
+const FRACTION_GLYPHS = {
+  0.13: '⅛',
+  0.19: '³⁄₁₆',
+  0.25: '¼',
+  0.33: '⅓',
+  0.5: '½',
+  0.67: '⅔',
+  0.75: '¾',
+};
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';

@@ -10,6 +10,7 @@ import Banner from '../Banner';
 import Card from '../Card';
 import DialCorrectionNote from '../DialCorrectionNote';
 import DialSourceNote from '../DialSourceNote';
+import LowAcidBanner from '../LowAcidBanner';
 import MethodBadges, { METHOD_TONES } from '../MethodBadges';
 import QuantityFigure from '../QuantityFigure';
 import PressureAnswer from '../recipe/PressureAnswer';
@@ -103,9 +104,7 @@ export default function ResultCard({ lookup, unit }) {
       <View style={styles.result}>
         <Result lookup={lookup} unit={unit} />
       </View>
-      {lookup.recipe.lowAcid && (
-        <Banner tone="warning" icon="lock-closed-outline" message={t('calculator.lowAcidLock')} />
-      )}
+      <LowAcidBanner recipe={lookup.recipe} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import JarArtwork from '../JarArtwork';
+import LowAcidBanner from '../LowAcidBanner';
 import MethodBadges, { METHOD_TONES } from '../MethodBadges';
 import QuantityFigure from '../QuantityFigure';
 import { getPackLabelKey } from './packLabel';
@@ -55,6 +56,7 @@ export default function AnswerCard({ recipe, altitudeFt, gauge, dialErrorPsi }) 
           lookup={{ recipe, pack, jarSize: jarSizes[0], altitudeFt, gauge, dialErrorPsi }}
         />
       )}
+      <LowAcidBanner recipe={recipe} />
     </Card>
   );
 }
