@@ -19,7 +19,7 @@ import NextStepLayout from './NextStepLayout';
 
 const BADGES_BY_PHASE = {
   paused: { tone: 'warning', icon: 'pause', labelKey: 'session.timer.paused' },
-  complete: { tone: 'success', icon: 'alarm-outline', labelKey: 'session.timer.complete' },
+  complete: { tone: 'warning', icon: 'alarm-outline', labelKey: 'session.timer.complete' },
   expired: { tone: 'danger', icon: 'alert-circle-outline', labelKey: 'session.expired.title' },
 };
 

@@ -18,7 +18,7 @@ export default function CoolingCard({ batch }) {
   return (
     <Card>
       <JarGroup recipeId={batch.recipeId} tone="info" icon="time-outline" />
-      <AppText role="timer" variant="screenTitle" isCentered>
+      <AppText role="timer" variant="cardTitle" isCentered>
         {t('sealCheck.readyIn', { time: formatDuration(remainingMs) })}
       </AppText>
       <ProgressBar progress={progress} label={t('batch.seals.cooling')} />
