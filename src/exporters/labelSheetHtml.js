@@ -46,7 +46,11 @@ function renderLabel(label, sheetLayout) {
 
 /** Renders `labels`, each `{ name, details, accentColor }`, from `firstPositionIndex` onwards. */
 export function renderLabelSheetHtml({ labels, sheetLayout, firstPositionIndex, locale, title }) {
-  const cells = labels.map((label) => renderLabel(label, sheetLayout));
+  // Copies are one object, so their text is fitted once.
+  const htmlByLabel = new Map(
+    Array.from(new Set(labels), (label) => [label, renderLabel(label, sheetLayout)]),
+  );
+  const cells = labels.map((label) => htmlByLabel.get(label));
   const pages = paginateLabels(cells, sheetLayout, firstPositionIndex);
   const css = renderLabelCss(sheetLayout);
   return renderSheetDocument({ pages, sheetLayout, locale, title, css });

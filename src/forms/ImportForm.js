@@ -69,6 +69,7 @@ export default function ImportForm({ preview, onImported, onCancel }) {
   return (
     <Screen title={t('import.preview')} actionBar={actionBar}>
       {shortfall && <ProcessShortfallBanner shortfall={shortfall} gauge={payload.batch.gauge} />}
+      {payload.batch.method === null && <Banner tone="warning" message={t('pastBatch.safety')} />}
       {isDuplicate && (
         <>
           <Banner tone="warning" icon="copy-outline" title={t('import.duplicate')} />

@@ -12,30 +12,30 @@ import useFormatters from '../../hooks/useFormatters';
 import { spacing, useTheme } from '../../theme';
 
 const THUMBNAIL_SCALE = 0.075;
+const MM_PER_CM = 10;
 
 /** `sheet` is an entry of labelSheets, and `onChange` receives the id of another. */
 export default function SheetPicker({ sheet, onChange }) {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
-  const { formatNumber, formatQuantityParts } = useFormatters();
+  const { formatNumber } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
-  // A sheet keeps the unit on its packaging, whatever the unit setting.
-  function formatLength(amount, unit) {
-    if (unit === 'in') return formatQuantityParts({ amount, unit }).text;
-    return t('units.cm', { amount: formatNumber(amount / 10) });
+  // A sheet keeps its maker's measurement system, whatever the unit setting.
+  function formatLabelSize({ shape, unit, labelWidth, labelHeight }) {
+    const lengths = shape === 'circle' ? [labelWidth] : [labelWidth, labelHeight];
+    const formatLengths = (divisor) =>
+      lengths.map((length) => formatNumber(length / divisor)).join(' × ');
+    return unit === 'in'
+      ? t('units.in', { amount: formatLengths(1) })
+      : t('units.cm', { amount: formatLengths(MM_PER_CM) });
   }
 
-  function getRowText({ productName, paperName, shape, unit, ...geometry }) {
-    const { labelWidth, labelHeight, columnCount, rowCount } = geometry;
-    const lengths = shape === 'circle' ? [labelWidth] : [labelWidth, labelHeight];
+  function getRowText(option) {
+    const number = formatNumber(option.columnCount * option.rowCount);
     return {
-      label: productName ?? t('labels.plainPaper'),
-      detail: t('labels.sheetDetail', {
-        paper: paperName,
-        size: lengths.map((length) => formatLength(length, unit)).join(' × '),
-        number: formatNumber(columnCount * rowCount),
-      }),
+      label: option.productName ?? t('labels.plainPaper'),
+      detail: `${option.paperName} · ${formatLabelSize(option)}\n${t('labels.labelsPerSheet', { number })}`,
     };
   }
 
