@@ -15,6 +15,10 @@ import {
 } from '../storage/sessionRepository';
 import { getSettings, saveSettings } from '../storage/settingsRepository';
 
+// The resulting steps at which an action makes the gauge answers final. Abandon is the only way
+// out of the equipment step for a dial that must be replaced.
+const GAUGE_SAVING_STEP_IDS = { goForward: ['equipment', 'fill'], abandon: ['equipment'] };
+
 /** Reduces the stored row, not the caller's copy, so a repeated or stale action changes nothing. */
 async function reduceStoredSession(connection, { sessionId, action, nowMs }) {
   const session = await getSession(connection, sessionId);
@@ -44,9 +48,13 @@ async function saveProposedLot(connection, session) {
   await updateSession(connection, session.id, { lot });
 }
 
+/** False for a session from the backup of a later version that has more recipes. */
+const hasKnownRecipe = (session) => getRecipe(session.recipeId) !== undefined;
+
 /** Resolves with the active session, or null. */
-export function loadActiveSession({ database }) {
-  return database.read(getActiveSession);
+export async function loadActiveSession({ database }) {
+  const session = await database.read(getActiveSession);
+  return session && hasKnownRecipe(session) ? session : null;
 }
 
 /**
@@ -58,7 +66,9 @@ export function startSession({ database, platform }, { recipeId, choices, replac
     const nowMs = platform.clock.getNowMs();
     const activeSession = await getActiveSession(connection);
     if (activeSession) {
-      if (activeSession.id !== replacedSessionId) return activeSession;
+      if (activeSession.id !== replacedSessionId && hasKnownRecipe(activeSession)) {
+        return activeSession;
+      }
       const action = { type: 'abandon' };
       await reduceStoredSession(connection, { sessionId: activeSession.id, action, nowMs });
     }
@@ -80,10 +90,10 @@ export function applySessionAction({ database, platform }, { sessionId, action }
   return database.write(async (connection) => {
     const nowMs = platform.clock.getNowMs();
     const session = await reduceStoredSession(connection, { sessionId, action, nowMs });
-    if (action.type !== 'goForward') return;
-
     const stepId = getStepId(session);
-    if (stepId === 'equipment' || stepId === 'fill') await saveGaugeDefaults(connection, session);
+    if (GAUGE_SAVING_STEP_IDS[action.type]?.includes(stepId)) {
+      await saveGaugeDefaults(connection, session);
+    }
     if (stepId === 'finish' && session.lot === null) await saveProposedLot(connection, session);
   });
 }

@@ -1,4 +1,4 @@
-import { deleteRecord, getRecord, insertRecord, selectRecord, updateRecord } from './rows';
+import { getRecord, insertRecord, selectRecord, updateRecord } from './rows';
 
 export const SESSION_TABLE = {
   name: 'session',
@@ -45,10 +45,6 @@ export function getActiveSession(connection) {
 
 export function updateSession(connection, sessionId, changes) {
   return updateRecord(connection, SESSION_TABLE, sessionId, changes);
-}
-
-export function deleteSession(connection, sessionId) {
-  return deleteRecord(connection, SESSION_TABLE, sessionId);
 }
 
 /** Returns the id of the batch that the session created, or null. */

@@ -149,3 +149,24 @@ test('abandonSession leaves no active session', async () => {
   await abandonSession(context, { sessionId });
   expect(await loadActiveSession(context)).toBeNull();
 });
+
+test('abandonSession remembers a dial that must be replaced', async () => {
+  const session = buildSessionAtStep('equipment', { ...GREEN_BEAN_QUARTS, dialErrorPsi: 3 });
+  const context = await createSeededContext({ session });
+  await abandonSession(context, { sessionId });
+  expect(await context.database.read(getSettings)).toMatchObject({ dialErrorPsi: 3 });
+});
+
+describe('a stored session whose recipe is not bundled', () => {
+  const session = { ...buildSessionAtStep('fill'), recipeId: 'unknown-recipe' };
+
+  test('is not loaded', async () => {
+    expect(await loadActiveSession(await createSeededContext({ session }))).toBeNull();
+  });
+
+  test('does not block a new session', async () => {
+    const context = await createSeededContext({ session });
+    await startSession(context, { recipeId: 'applesauce' });
+    expect(await loadActiveSession(context)).toMatchObject({ recipeId: 'applesauce' });
+  });
+});

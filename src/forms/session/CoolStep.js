@@ -9,6 +9,7 @@ import useClockValue from '../../hooks/useClockValue';
 import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
 import AlarmBanner from './AlarmBanner';
+import CannerArtwork from './CannerArtwork';
 import DelayedButton from './DelayedButton';
 import StepFrame from './StepFrame';
 import TimeCompleteCard from './TimeCompleteCard';
@@ -40,6 +41,7 @@ export default function CoolStep({ session, phase }) {
 
   return (
     <StepFrame session={session} hasSaveFailed={hasSaveFailed} actions={actions} scrollKey={phase}>
+      {isWaiting && <CannerArtwork session={session} />}
       {phase === 'running' && <AlarmBanner />}
       {phase === 'running' && <TimerRing session={session} />}
       {phase === 'complete' && <TimeCompleteCard session={session} />}

@@ -41,6 +41,7 @@ export default function FinishStep({ session, recipe }) {
   const { save, hasSaveFailed } = useSaveAction(async ({ lot }) => {
     const name = t(recipe.name);
     const batchId = await finishSession(serviceContext, { sessionId: session.id, name, lot });
+    serviceContext.platform.haptics.playSuccess();
     navigation.replace('BatchDetail', { batchId });
   });
 

@@ -2,34 +2,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import QuantityFigure from '../../components/QuantityFigure';
+import { getWaterCover } from '../../domain/session/preparation';
 import useFormatters from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 
-/** The session's pressure and processing time. Renders nothing until the schedule is known. */
+/** What to hold, and for how long. Renders nothing until the session's schedule is known. */
 export default function ScheduleFigures({ session }) {
   const { t } = useTranslation();
   const { formatJarCount } = useFormatters();
-  if (session.processMinutes === null) {
+  const { gauge, jarCount, jarSize, method, pack, processMinutes, psi } = session;
+  if (processMinutes === null) {
     return null;
   }
-  const jars = formatJarCount(session.jarCount, session.jarSize);
+  const conditionFigure =
+    method === 'pressure'
+      ? { quantity: { amount: psi, unit: 'psi' }, caption: t(`common.gauge.${gauge}`) }
+      : { quantity: getWaterCover(processMinutes), caption: t('session.boil.waterCover') };
 
   return (
     <View style={styles.row}>
-      {session.psi !== null && (
-        <Card style={styles.card}>
-          <QuantityFigure
-            variant="figure"
-            quantity={{ amount: session.psi, unit: 'psi' }}
-            caption={t(`common.gauge.${session.gauge}`)}
-          />
-        </Card>
-      )}
+      <Card style={styles.card}>
+        <QuantityFigure variant="figure" {...conditionFigure} />
+      </Card>
       <Card style={styles.card}>
         <QuantityFigure
           variant="figure"
-          quantity={{ amount: session.processMinutes, unit: 'min' }}
-          caption={t(`session.load.${session.pack}`, { jars })}
+          quantity={{ amount: processMinutes, unit: 'min' }}
+          caption={t(`session.load.${pack}`, { jars: formatJarCount(jarCount, jarSize) })}
         />
       </Card>
     </View>

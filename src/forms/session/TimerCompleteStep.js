@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import { getStepId } from '../../domain/session/steps';
 import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
 import { spacing } from '../../theme';
+import CannerArtwork from './CannerArtwork';
 import { getConditionKeys } from './conditionKeys';
 import HeldButtons from './HeldButtons';
 import ScheduleFigures from './ScheduleFigures';
@@ -27,14 +29,19 @@ export default function TimerCompleteStep({ session }) {
   return (
     <StepFrame session={session} hasSaveFailed={hasSaveFailed} actions={actions}>
       <TimeCompleteCard session={session} />
-      {getStepId(session) === 'process' && <ScheduleFigures session={session} />}
       <AppText variant="screenTitle" isCentered style={styles.question}>
         {t(getConditionKeys(session).question, values)}
       </AppText>
+      <CannerArtwork session={session} />
+      {getStepId(session) === 'process' ? (
+        <ScheduleFigures session={session} />
+      ) : (
+        <Banner tone="warning" message={t('session.steam.notProcessed')} />
+      )}
     </StepFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  question: { marginVertical: 'auto', paddingHorizontal: spacing.small },
+  question: { padding: spacing.small },
 });

@@ -15,7 +15,7 @@ import ScheduleFigures from './ScheduleFigures';
 import StepFrame from './StepFrame';
 
 /** The vent or process step before its start condition is met. */
-export default function TimerWaitingStep({ session, recipe }) {
+export default function TimerWaitingStep({ session }) {
   const { t } = useTranslation();
   const { dispatch, hasSaveFailed } = useSessionAction(session);
   const values = useTimerValues(session);
@@ -42,7 +42,7 @@ export default function TimerWaitingStep({ session, recipe }) {
           isAnnounced
         />
       ) : (
-        <CannerArtwork condition={condition} gauge={session.gauge} artwork={recipe.artwork} />
+        <CannerArtwork session={session} />
       )}
       {isRestart && condition === 'pressure' && (
         <Banner message={t('session.timer.ventAgainNote')}>

@@ -1,4 +1,5 @@
 import {
+  getDepressurizeMinutes,
   getPreheatTemperature,
   getSterilizingMinutes,
   getWaterCover,
@@ -37,4 +38,11 @@ test.each([
   ['waterBath', 'pint', 1, false],
 ])('isSmallPressureLoad of %s, %s, %i is %s', (method, jarSize, jarCount, expected) => {
   expect(isSmallPressureLoad({ method, jarSize, jarCount })).toBe(expected);
+});
+
+test.each([
+  ['pint', 30],
+  ['quart', 45],
+])('allows a canner of %s jars %i minutes to lose its pressure', (jarSize, expectedMinutes) => {
+  expect(getDepressurizeMinutes(jarSize)).toBe(expectedMinutes);
 });
