@@ -1,4 +1,4 @@
-const { expect, test } = require('./support');
+const { expect, getScheduledNotifications, tapNotification, test } = require('./support');
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
@@ -8,22 +8,26 @@ const getFramedApp = (page) => page.frameLocator('iframe[title="Jarful"]');
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await getButton(getFramedApp(page), 'Get started').waitFor();
-});
-
-test('loads sample data, and Reset removes it', async ({ page }) => {
   await getButton(page, 'Load sample data').click();
   await getButton(getFramedApp(page), 'Settings').waitFor();
+});
+
+test('Reset returns to onboarding', async ({ page }) => {
   await getButton(page, 'Reset').click();
   await expect(getButton(getFramedApp(page), 'Get started')).toBeVisible();
 });
 
-test('delivers a notification once the clock is advanced', async ({ page }) => {
+test('advancing the clock delivers a notification that opens its screen', async ({ page }) => {
+  const app = getFramedApp(page);
   const [frame] = page.mainFrame().childFrames();
-  await frame.evaluate(() => {
-    const { clock, notifier } = window.jarfulDev.platform;
-    const fireAtMs = clock.getNowMs() + 600_000;
-    return notifier.scheduleNotification({ id: 'test', fireAtMs, title: 'Test reminder' });
-  });
-  await getButton(page, '+1 hour').click();
-  await expect(getButton(getFramedApp(page), 'Test reminder')).toBeVisible();
+  await expect
+    .poll(() => getScheduledNotifications(frame))
+    .toContainEqual(
+      expect.objectContaining({ route: expect.objectContaining({ name: 'SealCheck' }) }),
+    );
+
+  await getButton(page, '+12 hours').click();
+  await tapNotification(app);
+
+  await expect(app.getByRole('heading', { name: /seal/i }).first()).toBeVisible();
 });
