@@ -38,12 +38,15 @@ function PressureFittings({ gauge, condition }) {
       )}
       <Rect x={141} y={28} width={6} height={14} fill={metalShadow} />
       {condition === 'steam' && <Path d={PATHS.steam} stroke={outline} />}
-      {isPressurized && <Rect x={133} y={17} width={22} height={16} rx={4} fill={colors.primary} />}
+      {/* The weight stays on while the canner cools: removing it early is unsafe. */}
+      {condition !== 'steam' && (
+        <Rect x={133} y={17} width={22} height={16} rx={4} fill={colors.primary} />
+      )}
     </G>
   );
 }
 
-/** A decorative cutaway of the canner as it looks while the current step's timer runs. */
+/** A decorative cutaway of the canner on the vent, process or cool step. */
 export default function CannerArtwork({ session }) {
   const { colors } = useTheme();
   const condition = getTimerCondition(session);
