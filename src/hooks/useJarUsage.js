@@ -10,11 +10,11 @@ export default function useJarUsage() {
   const { save, hasSaveFailed } = useSaveAction((write) => write());
   const [lastUsedItem] = undoStack;
 
-  const recordUse = (pantryItem) =>
+  const recordUse = (pantryItemId) =>
     save(async () => {
-      const wasUsed = await decrementJarsLeft(serviceContext, { pantryItemId: pantryItem.id });
-      if (!wasUsed) return;
-      setUndoStack((stack) => [{ ...pantryItem, jarsLeft: pantryItem.jarsLeft - 1 }, ...stack]);
+      const usedItem = await decrementJarsLeft(serviceContext, { pantryItemId });
+      if (!usedItem) return;
+      setUndoStack((stack) => [usedItem, ...stack]);
       serviceContext.platform.haptics.playSelection();
     });
 

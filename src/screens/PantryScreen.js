@@ -121,7 +121,7 @@ export default function PantryScreen({ navigation, route }) {
               pantryItem={pantryItem}
               nowMs={todayMs}
               onPress={() => openPantryItem(pantryItem.id)}
-              onUseOnePress={() => recordUse(pantryItem)}
+              onUseOnePress={() => recordUse(pantryItem.id)}
             />
           )}
           ListEmptyComponent={

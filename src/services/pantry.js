@@ -41,9 +41,12 @@ export function loadPantryItem({ database }, { pantryItemId }) {
   return database.read((connection) => getPantryItem(connection, pantryItemId));
 }
 
-/** Resolves with false if the item had no jar left. */
+/** Resolves with the updated item, or with null if it had no jar left. */
 export function decrementJarsLeft({ database }, { pantryItemId }) {
-  return database.write((connection) => adjustJarsLeft(connection, pantryItemId, -1));
+  return database.write(async (connection) => {
+    const isAdjusted = await adjustJarsLeft(connection, pantryItemId, -1);
+    return isAdjusted ? getPantryItem(connection, pantryItemId) : null;
+  });
 }
 
 export function incrementJarsLeft({ database }, { pantryItemId }) {

@@ -108,7 +108,7 @@ describe('jar counts', () => {
 
   test('decrementJarsLeft refuses an item without jars', async () => {
     await insertPantryItems(serviceContext, [{ jarsLeft: 0 }]);
-    expect(await decrementJarsLeft(serviceContext, { pantryItemId })).toBe(false);
+    expect(await decrementJarsLeft(serviceContext, { pantryItemId })).toBeNull();
   });
 
   test('incrementJarsLeft returns an empty item to the shelf', async () => {
