@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import BackupNameHint from '../components/backup/BackupNameHint';
 import DataIntro from '../components/backup/DataIntro';
 import DataSummaryCard from '../components/backup/DataSummaryCard';
 import RestoreDialog from '../components/backup/RestoreDialog';
@@ -91,7 +92,10 @@ export default function RestoreForm({
           {children}
         </>
       ) : (
-        <DataIntro icon="arrow-undo" title={t('restore.heading')} message={t('restore.intro')} />
+        <>
+          <DataIntro icon="arrow-undo" title={t('restore.heading')} message={t('restore.intro')} />
+          <BackupNameHint />
+        </>
       )}
       {isDialogOpen && (
         <RestoreDialog

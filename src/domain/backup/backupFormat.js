@@ -1,3 +1,4 @@
+import { toCalendarDate } from '../calendarDate';
 import { MAX_BACKUP_BYTES } from '../limits';
 
 const BACKUP_FORMAT = 'jarful-backup';
@@ -17,6 +18,10 @@ export class InvalidBackupError extends Error {
     this.name = 'InvalidBackupError';
     this.errorCode = errorCode;
   }
+}
+
+export function getBackupBaseName(createdAt) {
+  return `Jarful-backup-${toCalendarDate(createdAt)}`;
 }
 
 export function getPhotoEntryName(photo) {

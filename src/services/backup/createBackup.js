@@ -2,12 +2,12 @@ import JSZip from 'jszip';
 
 import {
   DATABASE_ENTRY_NAME,
+  getBackupBaseName,
   getPhotoEntryName,
   MANIFEST_ENTRY_NAME,
   selectBackupPhotos,
   serializeManifest,
 } from '../../domain/backup/backupFormat';
-import { toCalendarDate } from '../../domain/calendarDate';
 import { listAllPhotos } from '../../storage/photoRepository';
 import { countBatchesAndJars, getDatabaseSizeBytes } from '../../storage/statistics';
 import { getExportFileUri } from '../exportFiles';
@@ -67,7 +67,7 @@ async function collectEntries(platform, connection, createdAt) {
 export async function createBackup(serviceContext, { onProgress } = {}) {
   const { database, platform } = serviceContext;
   const createdAt = platform.clock.getNowMs();
-  const baseName = `Jarful-backup-${toCalendarDate(createdAt)}`;
+  const baseName = getBackupBaseName(createdAt);
   const uri = getExportFileUri(serviceContext, { baseName, extension: 'zip' });
 
   const { zip, photoEntryNames } = await database.read((connection) =>
