@@ -41,7 +41,7 @@ test('returns the measured altitude when the margin stays inside every bracket',
 });
 
 test.each([
-  [1000, 295, 1034],
+  [1000, 285, 1001],
   [2000, 600, 2035],
   [3000, 900, 3019],
   [4000, 1200, 4003],
