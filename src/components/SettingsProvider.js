@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { SettingsContext } from '../hooks/contexts';
 import useServiceContext from '../hooks/useServiceContext';
 import { applyLanguageSetting } from '../services/language';
@@ -14,9 +14,11 @@ export default function SettingsProvider({ initialSettings, children }) {
   const serviceContext = useServiceContext();
   const { database, platform } = serviceContext;
   const [settings, setSettings] = useState(initialSettings);
+  const latestSettingsRef = useRef(initialSettings);
 
   const applySettings = useCallback(
     (newSettings) => {
+      latestSettingsRef.current = newSettings;
       applyLanguageSetting(platform, newSettings.locale);
       setSettings((current) => (areSettingsEqual(current, newSettings) ? current : newSettings));
     },
@@ -45,17 +47,17 @@ export default function SettingsProvider({ initialSettings, children }) {
     [platform, settings.locale],
   );
 
-  // The settings row requires an altitude, so earlier choices stay in memory until one is given.
-  const unsavedSettings = settings.altitudeFt === null ? settings : null;
   const updateSettings = useCallback(
     async (changes) => {
-      const allChanges = { ...unsavedSettings, ...changes };
-      const isStorable = !unsavedSettings || allChanges.altitudeFt !== null;
+      // The settings row requires an altitude, so earlier choices stay in memory until one is given.
+      const isStored = latestSettingsRef.current.altitudeFt !== null;
+      const allChanges = isStored ? changes : { ...latestSettingsRef.current, ...changes };
+      const isStorable = isStored || allChanges.altitudeFt !== null;
       applySettings(
         isStorable ? await saveSettingsChanges(serviceContext, allChanges) : allChanges,
       );
     },
-    [applySettings, serviceContext, unsavedSettings],
+    [applySettings, serviceContext],
   );
 
   const value = useMemo(() => ({ settings, updateSettings }), [settings, updateSettings]);

@@ -71,3 +71,12 @@ test('saves nothing', async () => {
     gauge: 'dial',
   });
 });
+
+test.each(['dial', null])(
+  'credits Bernardin above 8,000 ft when the gauge is %s',
+  async (gauge) => {
+    await openCalculator('green-beans', { altitudeFt: 8001, gauge });
+
+    expect(screen.getByText(/Bernardin/)).toBeOnTheScreen();
+  },
+);

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_USDA_DIAL_ALTITUDE_FT } from '../../domain/gauges';
 import { getMethod, getProcessMinutes, getProcessSchedule } from '../../domain/processSchedule';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFormatters from '../../hooks/useFormatters';
@@ -8,8 +7,7 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Card from '../Card';
-import DialCorrectionNote from '../DialCorrectionNote';
-import DialSourceNote from '../DialSourceNote';
+import DialNotes from '../DialNotes';
 import LowAcidBanner from '../LowAcidBanner';
 import MethodBadges, { METHOD_TONES } from '../MethodBadges';
 import QuantityFigure from '../QuantityFigure';
@@ -59,10 +57,7 @@ function Schedule({ lookup, schedule, unit }) {
           bracket: formatAltitudeRange(bracket),
         })}
       </AppText>
-      <DialCorrectionNote lookup={lookup} />
-      {psi && lookup.gauge === 'dial' && lookup.altitudeFt > MAX_USDA_DIAL_ALTITUDE_FT && (
-        <DialSourceNote />
-      )}
+      <DialNotes lookup={lookup} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { getProcessSchedule } from '../../domain/processSchedule';
 import { spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
-import DialCorrectionNote from '../DialCorrectionNote';
+import DialNotes from '../DialNotes';
 import GaugeArtwork from '../GaugeArtwork';
 import QuantityFigure from '../QuantityFigure';
 
@@ -44,7 +44,7 @@ export default function PressureAnswer({ lookup }) {
           <GaugePressure key={gauge} lookup={{ ...lookup, gauge }} isCompact={!lookup.gauge} />
         ))}
       </View>
-      <DialCorrectionNote lookup={{ ...lookup, gauge: gauges[0] }} />
+      <DialNotes lookup={{ ...lookup, gauge: gauges[0] }} />
       {!lookup.gauge && <AppText variant="label">{t('recipeDetail.bothGauges')}</AppText>}
     </View>
   );
