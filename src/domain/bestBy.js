@@ -5,7 +5,7 @@ import { setHours } from 'date-fns/setHours';
 import { toCalendarDate } from './calendarDate';
 
 export const REMINDER_LEAD_DAYS = 30;
-export const REMINDER_HOUR = 9;
+const REMINDER_HOUR = 9;
 
 /** Returns `batchDate` plus `shelfLifeMonths`, clamped to the last day of a shorter month. */
 export function getBestByDate(batchDate, shelfLifeMonths) {

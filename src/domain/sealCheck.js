@@ -2,7 +2,7 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { parseISO } from 'date-fns/parseISO';
 
 export const COOLING_HOURS = 12;
-export const LAST_REMINDER_HOURS = 22;
+const LAST_REMINDER_HOURS = 22;
 export const UNSEALED_JAR_LIMIT_HOURS = 24;
 
 /**

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { createFakePlatform } from '../fakes/platform';
 import { advanceClock, navigateTo, press, renderApp, typeText } from '../support/renderApp';
 import { buildPendingBatch, markJarNotSealed, renderSealCheck } from '../support/sealCheck';
@@ -81,7 +82,7 @@ describe('an unsealed jar', () => {
 
   test.each([
     [14, 'How to save the food', /refrigerate the food and eat it within/],
-    [48, 'How to discard it safely', /wear disposable gloves/],
+    [48, 'How to discard it safely', /Never taste suspect food/],
   ])(
     'found at %i hours leads to the answer for "%s"',
     async (elapsedHours, label, expectedText) => {
@@ -121,6 +122,17 @@ describe('saving', () => {
 
     expect(screen.getByText('Basement')).toBeOnTheScreen();
     expect(screen.getByText(/in a dark, dry place at 50–70 °F/)).toBeOnTheScreen();
+  });
+
+  test('leads to the labels of the batch', async () => {
+    await press('Mark the rest sealed');
+    await press('Add 2 jars to pantry');
+    await press('Print labels');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Labels',
+      params: { batchIds: ['batch-1'] },
+    });
   });
 
   test('refuses a location of 41 characters', async () => {
