@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Card from '../components/Card';
 import JarArtwork from '../components/JarArtwork';
 import NumberStepper from '../components/NumberStepper';
@@ -7,9 +7,13 @@ import { getRecipe } from '../content';
 import { MAX_JAR_COUNT } from '../domain/limits';
 import useFormatters from '../hooks/useFormatters';
 
+// Scaled with the font, so that enlarged text moves the stepper below the jar.
+const MIN_STEPPER_WIDTH = 180;
+
 export default function JarsLeftField({ pantryItem, value, onChange }) {
   const { t } = useTranslation();
   const { formatJarCount } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <JarArtwork
@@ -23,7 +27,7 @@ export default function JarsLeftField({ pantryItem, value, onChange }) {
         valueText={formatJarCount(value, pantryItem.jarSize)}
         min={0}
         max={MAX_JAR_COUNT}
-        style={styles.stepper}
+        style={[styles.stepper, { flexBasis: MIN_STEPPER_WIDTH * fontScale }]}
         onChange={onChange}
       />
     </Card>
@@ -31,6 +35,6 @@ export default function JarsLeftField({ pantryItem, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  stepper: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  stepper: { flexGrow: 1, flexShrink: 1 },
 });
