@@ -79,7 +79,7 @@ describe('LabelsScreen', () => {
     const batches = [{ name: 'Quince', date: '2019-10-01', jarCount: 3 }, ...Array(200).fill({})];
     await renderLabels({ batches, route: ['Labels'] });
     await press('Choose batches');
-    await typeText('Search names, lots and notes', 'quince');
+    await typeText('Search the journal', 'quince');
     await press(/Quince/, 'checkbox');
     await press('Done');
     expect(await screen.findByText('Labels: 3 · Pages: 1')).toBeOnTheScreen();
