@@ -17,26 +17,32 @@ async function openDatabase(name) {
   });
 }
 
-/** Real expo-sqlite. A browser hides the database file, so `files` receives a serialized copy. */
-export function createBrowserSqlite({ files }) {
-  async function copyToFile(name, fileName) {
-    const uri = `${files.documentDirectoryUri}SQLite/${encodeURIComponent(fileName)}`;
-    const connection = await openDatabase(name);
-    await files.writeBytes(uri, await connection.serializeAsync());
-    await connection.closeAsync();
-    return uri;
-  }
+async function copyDatabase(sourceDatabase, destDatabase) {
+  assertWritesAllowed();
+  await backupDatabaseAsync({ sourceDatabase, destDatabase });
+}
 
+/** Real expo-sqlite. A browser hides the database file, so file operations work on copies. */
+export function createBrowserSqlite({ files }) {
   return {
     openDatabase,
     deserializeDatabase: (bytes) => deserializeDatabaseAsync(bytes),
-    async copyDatabase(sourceDatabase, destDatabase) {
-      assertWritesAllowed();
-      await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    copyDatabase,
+
+    async getDatabaseFileUri(name) {
+      const uri = `${files.cacheDirectoryUri}SQLite/${encodeURIComponent(name)}`;
+      const connection = await openDatabase(name);
+      await files.writeBytes(uri, await connection.serializeAsync());
+      await connection.closeAsync();
+      return uri;
     },
-    getDatabaseFileUri: (name) => copyToFile(name, name),
+
     async renameDatabase(name, newName) {
-      await copyToFile(name, newName);
+      const source = await openDatabase(name);
+      const destination = await openDatabase(newName);
+      await copyDatabase(source, destination);
+      await source.closeAsync();
+      await destination.closeAsync();
       await deleteDatabaseAsync(name);
     },
   };
