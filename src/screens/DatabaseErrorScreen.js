@@ -24,6 +24,7 @@ export default function DatabaseErrorScreen({ errorCode, onRetry }) {
   async function handleRestore(restoreOptions) {
     await recoverFromBackup({ platform }, restoreOptions);
     await onRetry();
+    setIsRestoreOpen(false);
   }
 
   if (isRestoreOpen) {

@@ -1,8 +1,8 @@
-/** Resolves with `{ batchCount, jarCount }`. `jarCount` is the jars left in the pantry. */
-export function countBatchesAndJars(connection) {
-  return connection.getFirstAsync(`
-    SELECT (SELECT count(*) FROM batch) AS batchCount,
-           (SELECT ifnull(sum(jarsLeft), 0) FROM pantryItem) AS jarCount`);
+import { countBatches } from './journalQueries';
+import { countJarsLeft } from './pantryQueries';
+
+export async function countBatchesAndJars(connection) {
+  return { batchCount: await countBatches(connection), jarCount: await countJarsLeft(connection) };
 }
 
 export async function getDatabaseSizeBytes(connection) {

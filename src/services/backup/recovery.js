@@ -2,7 +2,7 @@
 import { DATABASE_NAME, openDatabase } from '../../storage/database';
 import { shareExportFile } from '../exportFiles';
 import { retainPhotoFiles } from '../orphanedPhotos';
-import { applyBackup } from './restoreBackup';
+import { restoreBackup } from './restoreBackup';
 
 const STAGING_DATABASE_NAME = 'jarful-staging.db';
 
@@ -23,7 +23,7 @@ export async function exportDatabaseFile({ platform }, { dialogTitle }) {
 async function stageBackup(platform, restoreOptions) {
   const database = await openDatabase(platform.sqlite, STAGING_DATABASE_NAME);
   try {
-    await applyBackup({ database, platform }, restoreOptions);
+    await restoreBackup({ database, platform }, restoreOptions);
   } finally {
     await database.close();
   }

@@ -40,7 +40,7 @@ export function summarizeCurrentData({ database }) {
  * Adds the photo files of `backup` beside the current ones, then replaces the database. That last
  * step is atomic and is the only one that changes the current data.
  */
-export function applyBackup({ database, platform }, { backup, onProgress }) {
+function applyBackup({ database, platform }, { backup, onProgress }) {
   const { entries, databaseBytes, summary } = backup;
   return withSnapshot(platform.sqlite, databaseBytes, async (snapshot) => {
     const allPhotos = await listAllPhotos(snapshot);

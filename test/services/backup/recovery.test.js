@@ -82,6 +82,13 @@ test.each([
   expect(operationCount).toBeGreaterThan(15);
 });
 
+test('frees the space of extracted photos when the restore fails', async () => {
+  const { platform, runRecovery, oldFileNames } = await createCorruptPhone();
+  jest.spyOn(platform.sqlite, 'copyDatabase').mockRejectedValue(new Error('Disk full'));
+  await expect(runRecovery()).rejects.toThrow('Disk full');
+  expect(await listPhotoFileNames({ platform })).toEqual(oldFileNames);
+});
+
 test('succeeds on a second attempt after an error at each operation', async () => {
   await runTrialForEachOperation(async (operationIndex) => {
     const { platform, runWithFault, runRecovery } = await createCorruptPhone();
