@@ -47,3 +47,8 @@
     17px system-ui,
     sans-serif;
 }
+
+/* A phone mirrors the alignment of text in a right-to-left layout. A browser does not. */
+:not(input, textarea)[style*='direction: rtl'][style*='text-align: left'] {
+  text-align: right !important;
+}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRecipe } from '../content';
+import { getStepId } from '../domain/session/steps';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useStepLabel from '../hooks/useStepLabel';
 import { columnStyle, contentStyle, radii, spacing, useTheme } from '../theme';
@@ -17,7 +18,8 @@ export default function AlarmOverlay({ session, onStop }) {
   const insets = useSafeAreaInsets();
   const stepLabel = useStepLabel(session);
   const recipe = getRecipe(session.recipeId);
-  const title = t('session.timer.complete');
+  // After venting, "Time complete" could be read as the end of processing.
+  const title = t(`notifications.${getStepId(session)}.title`);
   const ringStyle = [
     styles.ring,
     { backgroundColor: colors.headerSurface, borderColor: colors.headerBorder },

@@ -6,7 +6,7 @@ import AppText from './AppText';
 import Card from './Card';
 import DetailRow from './DetailRow';
 import FigureRow from './FigureRow';
-import MethodBadges from './MethodBadges';
+import MethodBadge from './MethodBadge';
 
 /** The process that `batch` recorded. Nothing is looked up, so a later table cannot change it. */
 export default function BatchProcessCard({ batch }) {
@@ -25,8 +25,7 @@ export default function BatchProcessCard({ batch }) {
         <AppText role="heading" aria-level={2} variant="cardTitle">
           {t('batch.process.title')}
         </AppText>
-        {/* Unless lowAcid is false, the badge says Pressure whatever the method. */}
-        {method && <MethodBadges recipe={{ method, lowAcid: false }} />}
+        {method && <MethodBadge method={method} />}
       </View>
       {figures.length > 0 ? (
         <FigureRow figures={figures} />

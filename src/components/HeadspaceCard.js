@@ -15,7 +15,8 @@ const DIMENSION_LINE = `M68 ${RIM_Y}H78M73 ${RIM_Y}V${FOOD_LEVEL_Y}M68 ${FOOD_LE
 /** The recipe's headspace, beside a jar on which the gap is marked. */
 export default function HeadspaceCard({ recipe }) {
   const { colors, isRtl } = useTheme();
-  const { formatQuantity } = useFormatters();
+  const { formatQuantityParts } = useFormatters();
+  const { text, metricText } = formatQuantityParts({ amount: recipe.headspaceIn, unit: 'in' });
   return (
     <Card style={styles.card}>
       <View aria-hidden style={isRtl && styles.mirrored}>
@@ -26,9 +27,8 @@ export default function HeadspaceCard({ recipe }) {
         </Svg>
       </View>
       <View style={styles.text}>
-        <AppText variant="headline">
-          {formatQuantity({ amount: recipe.headspaceIn, unit: 'in' })}
-        </AppText>
+        <AppText variant="headline">{text}</AppText>
+        {metricText && <AppText variant="bodyStrong">{metricText}</AppText>}
         <RichText i18nKey="recipeDetail.headspace" color="secondaryText" />
       </View>
     </Card>

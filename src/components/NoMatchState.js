@@ -3,5 +3,5 @@ import EmptyState from './EmptyState';
 
 export default function NoMatchState() {
   const { t } = useTranslation();
-  return <EmptyState title={t('journal.noMatchTitle')} message={t('journal.noMatchBody')} />;
+  return <EmptyState title={t('common.noMatchTitle')} message={t('common.noMatchBody')} />;
 }

@@ -7,7 +7,8 @@ import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 import JarArtwork from './JarArtwork';
-import MethodBadges, { METHOD_TONES } from './MethodBadges';
+import { METHOD_TONES } from './MethodBadge';
+import RecipeBadges from './RecipeBadges';
 
 function RecipeRow({ recipe, onSelect }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ function RecipeRow({ recipe, onSelect }) {
         <AppText variant="detail" color="secondaryText" style={styles.jarSizes}>
           {recipe.jarSizes.map((jarSize) => t(`common.jarSizes.${jarSize}`)).join(' · ')}
         </AppText>
-        <MethodBadges recipe={recipe} />
+        <RecipeBadges recipe={recipe} />
       </View>
       <Icon name="chevron-forward" size={18} color="secondaryText" />
     </Card>

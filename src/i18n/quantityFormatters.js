@@ -11,6 +11,7 @@ const FRACTION_GLYPHS = {
   0.75: '¾',
 };
 
+const NO_BREAK_SPACE = '\u00a0';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const LEFT_TO_RIGHT_DASH = '\u200e–\u200e';
@@ -43,7 +44,11 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
       return amountText;
     }
     // A fraction below one takes the singular: "½ cup".
-    return t(`units.${unit}`, { amount: amountText, count: Math.max(1, maxAmount ?? amount) });
+    const text = t(`units.${unit}`, {
+      amount: amountText,
+      count: Math.max(1, maxAmount ?? amount),
+    });
+    return text.replace(' ', NO_BREAK_SPACE);
   }
 
   /** Returns `{ text, metricText }`; `metricText` is null in feet and for units such as minutes. */

@@ -8,6 +8,7 @@ import CheckboxRow from '../components/CheckboxRow';
 import DeleteRow from '../components/DeleteRow';
 import BatchSummaryCard from '../components/journal/BatchSummaryCard';
 import ListRow from '../components/ListRow';
+import ProcessShortfallBanner from '../components/ProcessShortfallBanner';
 import RecordLoader from '../components/RecordLoader';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
@@ -15,6 +16,7 @@ import StartSessionButton from '../components/StartSessionButton';
 import UnsavedChangesDialog from '../components/UnsavedChangesDialog';
 import { getRecipe } from '../content';
 import { MAX_LOT_LENGTH, MAX_NOTES_LENGTH } from '../domain/limits';
+import { findProcessShortfall } from '../domain/processShortfall';
 import BatchPhotosEditor from '../forms/BatchPhotosEditor';
 import FormTextField from '../forms/FormTextField';
 import useBatchNotesForm from '../hooks/useBatchNotesForm';
@@ -74,6 +76,7 @@ function BatchEditor({ batch, photos, pantryItem, navigation }) {
   const { control, isDirty, isSaving, hasSaveFailed, isSaveBlocked, runAfterSave } =
     useBatchNotesForm(batch);
   const { id: batchId, recipeId, pack, jarSize, jarCount } = batch;
+  const shortfall = findProcessShortfall(batch, getRecipe(recipeId));
 
   // A batch and its pantry item link to each other; `pop` keeps one editor of each in the stack.
   const openScreen = (name, params) =>
@@ -101,6 +104,7 @@ function BatchEditor({ batch, photos, pantryItem, navigation }) {
 
   return (
     <Screen title={batch.name} actionBar={isDirty ? saveActions : repeatButton}>
+      {shortfall && <ProcessShortfallBanner shortfall={shortfall} gauge={batch.gauge} />}
       <BatchSummaryCard
         batch={batch}
         onCheckSealsPress={() => openScreen('SealCheck', { batchId })}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import ContentText from '../components/ContentText';
-import EmptyState from '../components/EmptyState';
+import NoMatchState from '../components/NoMatchState';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import TitledCard from '../components/TitledCard';
@@ -35,9 +35,7 @@ export default function GlossaryScreen() {
             <ContentText text={item.definition} />
           </TitledCard>
         )}
-        ListEmptyComponent={
-          <EmptyState title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-        }
+        ListEmptyComponent={<NoMatchState />}
         contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

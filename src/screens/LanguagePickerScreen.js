@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
-import EmptyState from '../components/EmptyState';
+import NoMatchState from '../components/NoMatchState';
 import RadioRow from '../components/RadioRow';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
@@ -46,9 +46,7 @@ export default function LanguagePickerScreen({ navigation }) {
           />
         ))}
       </View>
-      {options.length === 0 && (
-        <EmptyState title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-      )}
+      {options.length === 0 && <NoMatchState />}
     </Screen>
   );
 }

@@ -3,6 +3,12 @@ import { createFormatters } from '../../src/i18n/formatters';
 const feetFormatters = createFormatters({ unit: 'ft' });
 const metricFormatters = createFormatters({ unit: 'm' });
 
+const normalizeSpaces = (text) => text.replace(/\s/g, ' ');
+
+test('joins an amount and its unit with a no-break space', () => {
+  expect(feetFormatters.formatPressure(12)).toBe('12\u00a0psi');
+});
+
 test.each([
   [{ amount: 0.5, unit: 'in' }, '½ in'],
   [{ amount: 1.25, unit: 'in' }, '1¼ in'],
@@ -11,7 +17,7 @@ test.each([
   [{ amount: 30, maxAmount: 60, unit: 'sec' }, '30–60 sec'],
   [{ amount: 8, unit: 'count' }, '8'],
 ])('formats %j as %s', (quantity, expectedText) => {
-  expect(feetFormatters.formatQuantity(quantity)).toBe(expectedText);
+  expect(normalizeSpaces(feetFormatters.formatQuantity(quantity))).toBe(expectedText);
 });
 
 test.each([
@@ -24,14 +30,16 @@ test.each([
   [{ amount: 2, maxAmount: 3, unit: 'in' }, '2–3 in (5.1–7.6 cm)'],
   [{ amount: 25, unit: 'min' }, '25 min'],
 ])('formats %j in metric as %s', (quantity, expectedText) => {
-  expect(metricFormatters.formatQuantity(quantity)).toBe(expectedText);
+  expect(normalizeSpaces(metricFormatters.formatQuantity(quantity))).toBe(expectedText);
 });
 
 test('rounds an acid amount up where another amount rounds down', () => {
   const cup = { amount: 1, unit: 'cup' };
 
-  expect(metricFormatters.formatQuantity(cup)).toBe('1 cup (235 mL)');
-  expect(metricFormatters.formatQuantity({ ...cup, isAcid: true })).toBe('1 cup (240 mL)');
+  expect(normalizeSpaces(metricFormatters.formatQuantity(cup))).toBe('1 cup (235 mL)');
+  expect(normalizeSpaces(metricFormatters.formatQuantity({ ...cup, isAcid: true }))).toBe(
+    '1 cup (240 mL)',
+  );
 });
 
 test.each([
@@ -39,11 +47,11 @@ test.each([
   [{ minFt: 1001, maxFt: 3000 }, '1,001–3,000 ft (305–914 m)'],
   [{ minFt: 8001, maxFt: 10_000 }, '8,001–10,000 ft (2,439–3,048 m)'],
 ])('shows the whole meters that fall in the bracket %j', (bracket, expectedText) => {
-  expect(metricFormatters.formatAltitudeRange(bracket)).toBe(expectedText);
+  expect(normalizeSpaces(metricFormatters.formatAltitudeRange(bracket))).toBe(expectedText);
 });
 
 test('shows the volume of a US quart in metric', () => {
-  expect(metricFormatters.formatJarSize('quart')).toBe('Quart (946 mL)');
+  expect(normalizeSpaces(metricFormatters.formatJarSize('quart'))).toBe('Quart (946 mL)');
 });
 
 test('reads a calendar date as a local date', () => {

@@ -16,6 +16,11 @@ describe('process', () => {
     expect(screen.getByText('Water bath')).toBeOnTheScreen();
   });
 
+  test('warns when the recorded process falls short of the table', async () => {
+    await renderBatchDetail({ recipeId: 'green-beans', method: 'waterBath', psi: null });
+    expect(screen.getByText(/This food may be unsafe/)).toBeOnTheScreen();
+  });
+
   test('calculates no time for a batch that was added afterwards', async () => {
     await renderBatchDetail({ method: null, processMinutes: null, psi: null });
     expect(screen.queryByText('Processing time')).toBeNull();

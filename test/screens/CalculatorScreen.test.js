@@ -56,7 +56,7 @@ test('announces the result to a screen reader', async () => {
   await openCalculator('green-beans');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Pressure, 25 min, 12 psi, Dial gauge',
+    expect.stringMatching(/^Pressure, 25\smin, 12\spsi, Dial gauge$/),
   );
 });
 

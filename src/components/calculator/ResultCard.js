@@ -9,7 +9,8 @@ import Banner from '../Banner';
 import Card from '../Card';
 import DialNotes from '../DialNotes';
 import LowAcidBanner from '../LowAcidBanner';
-import MethodBadges, { METHOD_TONES } from '../MethodBadges';
+import { METHOD_TONES } from '../MethodBadge';
+import RecipeBadges from '../RecipeBadges';
 import QuantityFigure from '../QuantityFigure';
 import PressureAnswer from '../recipe/PressureAnswer';
 import BracketChart from './BracketChart';
@@ -95,7 +96,7 @@ export default function ResultCard({ lookup, unit }) {
   const { t } = useTranslation();
   return (
     <Card stripeColor={METHOD_TONES[getMethod(lookup.recipe)]} style={styles.card}>
-      <MethodBadges recipe={lookup.recipe} />
+      <RecipeBadges recipe={lookup.recipe} />
       <View style={styles.result}>
         <Result lookup={lookup} unit={unit} />
       </View>

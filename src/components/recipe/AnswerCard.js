@@ -8,7 +8,8 @@ import AppText from '../AppText';
 import Card from '../Card';
 import JarArtwork from '../JarArtwork';
 import LowAcidBanner from '../LowAcidBanner';
-import MethodBadges, { METHOD_TONES } from '../MethodBadges';
+import { METHOD_TONES } from '../MethodBadge';
+import RecipeBadges from '../RecipeBadges';
 import QuantityFigure from '../QuantityFigure';
 import { getPackLabelKey } from './packLabel';
 import PressureAnswer from './PressureAnswer';
@@ -27,7 +28,7 @@ export default function AnswerCard({ recipe, altitudeFt, gauge, dialErrorPsi }) 
       <View style={styles.heading}>
         <JarArtwork artwork={recipe.artwork} size={44} />
         <View style={styles.badges}>
-          <MethodBadges recipe={recipe} />
+          <RecipeBadges recipe={recipe} />
         </View>
       </View>
       {tables.map((table) => (

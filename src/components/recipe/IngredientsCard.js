@@ -12,14 +12,16 @@ function IngredientRow({ ingredient }) {
   const { text, metricText } = ingredient.quantity ? formatQuantityParts(ingredient.quantity) : {};
   return (
     <View style={[styles.row, { borderColor: colors.border }]}>
-      <View style={styles.quantity}>
-        <AppText variant="bodyStrong">{text}</AppText>
-        {metricText && (
-          <AppText variant="detail" color="secondaryText">
-            {metricText}
-          </AppText>
-        )}
-      </View>
+      {text && (
+        <View style={styles.quantity}>
+          <AppText variant="bodyStrong">{text}</AppText>
+          {metricText && (
+            <AppText variant="detail" color="secondaryText">
+              {metricText}
+            </AppText>
+          )}
+        </View>
+      )}
       <View style={styles.name}>
         <ContentText text={ingredient.text} />
       </View>

@@ -6,6 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import GroupedList from '../../components/GroupedList';
 import JarArtwork from '../../components/JarArtwork';
 import ModalScreen from '../../components/ModalScreen';
+import NoMatchState from '../../components/NoMatchState';
 import QueryStatus from '../../components/QueryStatus';
 import SearchField from '../../components/SearchField';
 import { getRecipe } from '../../content';
@@ -41,11 +42,7 @@ export default function BatchPicker({ initialBatchIds, onClose }) {
       }
     />
   );
-  const emptyState = query ? (
-    <EmptyState title={t('journal.noMatchTitle')} message={t('journal.noMatchBody')} />
-  ) : (
-    <EmptyState title={t('journal.emptyTitle')} />
-  );
+  const emptyState = query ? <NoMatchState /> : <EmptyState title={t('journal.emptyTitle')} />;
 
   return (
     <ModalScreen

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
-import MethodBadges from '../../components/MethodBadges';
+import RecipeBadges from '../../components/RecipeBadges';
 import { isStepAnswered } from '../../domain/session/checklists';
 import { applyChoices, getOfferedJarSizes } from '../../domain/session/choices';
 import { isSmallPressureLoad } from '../../domain/session/preparation';
@@ -43,7 +43,7 @@ export default function JarsStep({ session, recipe }) {
 
   return (
     <StepFrame session={session} hasSaveFailed={hasSaveFailed} actions={actions}>
-      <MethodBadges recipe={recipe} />
+      <RecipeBadges recipe={recipe} />
       {recipe.packs.length > 1 && (
         <PackField
           recipe={recipe}
