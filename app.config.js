@@ -1,5 +1,5 @@
 const { version } = require('./package.json');
-const { permissions } = require('./src/i18n/locales/en/platform.json');
+const { permissions } = require('./src/i18n/locales/en.json');
 
 const APPLICATION_ID = 'app.jarful';
 const BRAND_COLOR = '#0b7a5a';

@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer imports only from itself and from the layers after it.
@@ -26,7 +26,21 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'coverage', 'test-results', 'playwright-report']),
   expoConfig,
-  { rules: { 'no-empty': 'error', 'no-nested-ternary': 'error', 'prefer-const': 'error' } },
+  {
+    rules: {
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'never',
+        },
+      ],
+    },
+  },
   {
     files: ['*.config.js', 'dev/*.config.js', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-
 import App from './src/App';
 import { createPlatform } from './src/platform';
 

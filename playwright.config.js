@@ -1,5 +1,4 @@
 const { defineConfig } = require('@playwright/test');
-
 const { findChromium, PHONE_VIEWPORT } = require('./test/browser/support/chromium');
 
 const PORT = process.env.JARFUL_TEST_PORT ?? 8090;

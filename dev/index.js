@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-
 import BrowserApp from './BrowserApp';
 import { preparePlatform } from './preparePlatform';
 import DevShell from './shell/DevShell';

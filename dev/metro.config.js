@@ -1,6 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
-
 const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);

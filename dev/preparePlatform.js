@@ -1,5 +1,4 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-
 import { DATABASE_NAME, openDatabase } from '../src/storage/database';
 import { getOptions, setOptions } from './options';
 import { createBrowserPlatform } from './platform';

@@ -1,6 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { sub } from 'date-fns/sub';
-
 import { getRecipe } from '../src/content';
 import { toCalendarDate } from '../src/domain/calendarDate';
 import { createPantryItem } from '../src/domain/pantryItem';
@@ -10,8 +9,8 @@ import { saveSettingsChanges } from '../src/services/settings';
 import { getBatch, insertBatch } from '../src/storage/batchRepository';
 import { saveJarSeals } from '../src/storage/jarSealRepository';
 import { insertPantryItem } from '../src/storage/pantryItemRepository';
-import { drawSamplePhoto } from './samplePhoto';
 import samples from './sampleBatches.json';
+import { drawSamplePhoto } from './samplePhoto';
 
 const CANNER = { altitudeFt: 2500, gauge: 'dial' };
 const SHELF_LIFE_MONTHS = 12;

@@ -1,7 +1,6 @@
 // Renders the app, adaptive, notification and splash icons from the jar that the app draws.
 const { chromium } = require('@playwright/test');
 const path = require('node:path');
-
 const {
   JAR_COLORS,
   JAR_HEIGHT,

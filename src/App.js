@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppStartup from './AppStartup';
-import ReducedMotionProvider from './components/ReducedMotionProvider';
+import ReducedMotionProvider from './components/providers/ReducedMotionProvider';
 import { PlatformContext } from './hooks/contexts';
 import i18n from './i18n';
 

@@ -1,5 +1,5 @@
-import ActiveSessionProvider from './components/ActiveSessionProvider';
-import TimerMonitor from './components/TimerMonitor';
+import ActiveSessionProvider from './components/providers/ActiveSessionProvider';
+import TimerMonitor from './components/session/TimerMonitor';
 import useActiveSession from './hooks/useActiveSession';
 import { openRoute } from './navigation/openRoute';
 

@@ -4,7 +4,6 @@ import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { hide } from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-
 import { createPlatform } from '../src/platform';
 import { saveSettingsChanges } from '../src/services/settings';
 import { createFakeSqlite } from './fakes/sqlite';

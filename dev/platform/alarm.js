@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-
 import alarmSound from '../../assets/sounds/timer_alarm.wav';
 
 export function createBrowserAlarm() {

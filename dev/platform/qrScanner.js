@@ -1,7 +1,6 @@
 import jsQR from 'jsqr';
 import { useState } from 'react';
 import { View } from 'react-native';
-
 import { createFakeQrScanner } from '../../test/fakes/qrScanner';
 import { getOptions } from '../options';
 import { drawImageOnCanvas } from './canvas';

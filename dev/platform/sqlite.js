@@ -4,7 +4,6 @@ import {
   deserializeDatabaseAsync,
   openDatabaseAsync,
 } from 'expo-sqlite';
-
 import { assertWritesAllowed } from './writeFailure';
 
 async function openDatabase(name) {

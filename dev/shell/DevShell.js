@@ -1,7 +1,6 @@
 import './shell.css';
 
 import { useEffect, useRef, useState } from 'react';
-
 import { getOptions } from '../options';
 import PhoneFrame from './PhoneFrame';
 import Toolbar from './Toolbar';

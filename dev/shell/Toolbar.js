@@ -1,5 +1,4 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-
 import { GPS_RESULTS } from '../gpsResults';
 
 const CLOCK_STEPS = [

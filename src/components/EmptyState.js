@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../theme';
 import AppText from './AppText';
-import JarArtwork from './JarArtwork';
+import JarArtwork from './artwork/JarArtwork';
 
 /** `children` are the buttons that say what to do next. `artwork` fills the jar. */
 export default function EmptyState({ title, message, artwork, children }) {

@@ -5,7 +5,7 @@ import i18n from '../i18n';
 import { DEFAULT_LANGUAGE_TAG } from '../i18n/languages';
 import { spacing, ThemeProvider } from '../theme';
 import DirectionView from './DirectionView';
-import FormattersProvider from './FormattersProvider';
+import FormattersProvider from './providers/FormattersProvider';
 
 const englishI18n = i18n.cloneInstance({ lng: DEFAULT_LANGUAGE_TAG });
 

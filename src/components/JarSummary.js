@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getRecipe } from '../content';
 import { spacing } from '../theme';
 import AppText from './AppText';
-import JarArtwork from './JarArtwork';
+import JarArtwork from './artwork/JarArtwork';
 
 /** The jar of `recipeId` beside a title, a line of detail and `children`. */
 export default function JarSummary({ recipeId, artworkSize, title, detail, style, children }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import GaugeArtwork from '../components/artwork/GaugeArtwork';
 import Button from '../components/Button';
 import Dialog from '../components/Dialog';
 import Field from '../components/Field';
-import GaugeArtwork from '../components/GaugeArtwork';
 import RadioRow from '../components/RadioRow';
 import { GAUGES } from '../domain/gauges';
 import { spacing } from '../theme';

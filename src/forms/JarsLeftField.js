@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import JarArtwork from '../components/artwork/JarArtwork';
 import Card from '../components/Card';
-import JarArtwork from '../components/JarArtwork';
 import NumberStepper from '../components/NumberStepper';
 import { getRecipe } from '../content';
 import { MAX_JAR_COUNT } from '../domain/limits';

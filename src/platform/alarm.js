@@ -1,6 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
-
 import alarmSound from '../../assets/sounds/timer_alarm.wav';
 
 const VIBRATION_PATTERN_MS = [0, 800, 800];

@@ -2,7 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
-
 import { toCalendarDate } from '../domain/calendarDate';
 
 function toPickerOptions({ value, minimumDate, maximumDate, onChange, onDismiss }) {

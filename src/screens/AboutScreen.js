@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import packageManifest from '../../package.json';
-import AppLogo from '../components/AppLogo';
 import AppText from '../components/AppText';
+import AppLogo from '../components/artwork/AppLogo';
 import Card from '../components/Card';
 import SafetyDisclaimer from '../components/SafetyDisclaimer';
 import Screen from '../components/Screen';

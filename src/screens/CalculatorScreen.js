@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ResultCard from '../components/calculator/ResultCard';
-import EmptyState from '../components/EmptyState';
 import Card from '../components/Card';
-import FormattersProvider from '../components/FormattersProvider';
+import EmptyState from '../components/EmptyState';
+import FormattersProvider from '../components/providers/FormattersProvider';
 import Screen from '../components/Screen';
 import { getRecipe } from '../content';
 import { getJarSizes, getMethod } from '../domain/processSchedule';

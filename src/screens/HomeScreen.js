@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AltitudeSummary from '../components/AltitudeSummary';
-import AppLogo from '../components/AppLogo';
+import AppLogo from '../components/artwork/AppLogo';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
-import NextStepCard from '../components/NextStepCard';
+import NextStepCard from '../components/nextStep/NextStepCard';
 import QuickLink from '../components/QuickLink';
 import RestoredAltitudeBanner from '../components/RestoredAltitudeBanner';
 import Screen from '../components/Screen';

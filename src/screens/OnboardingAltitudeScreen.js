@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import MountainArtwork from '../components/artwork/MountainArtwork';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import FeatureRow from '../components/FeatureRow';
-import MountainArtwork from '../components/MountainArtwork';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import AltitudeForm from '../forms/AltitudeForm';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AppLogo from '../components/AppLogo';
 import AppText from '../components/AppText';
+import AppLogo from '../components/artwork/AppLogo';
+import ShelfArtwork from '../components/artwork/ShelfArtwork';
 import Button from '../components/Button';
 import FeatureRow from '../components/FeatureRow';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import ShelfArtwork from '../components/ShelfArtwork';
 import { APP_NAME } from '../domain/appName';
 import { spacing } from '../theme';
 

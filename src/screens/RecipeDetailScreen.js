@@ -1,19 +1,19 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AltitudeSummary from '../components/AltitudeSummary';
-import HeadspaceCard from '../components/HeadspaceCard';
+import EnglishContent from '../components/EnglishContent';
 import IconButton from '../components/IconButton';
 import AnswerCard from '../components/recipe/AnswerCard';
+import HeadspaceCard from '../components/recipe/HeadspaceCard';
 import PublishedTablesCard from '../components/recipe/PublishedTablesCard';
-import RecipeCautions from '../components/RecipeCautions';
-import RecipePreparation from '../components/RecipePreparation';
+import RecipeCautions from '../components/recipe/RecipeCautions';
+import RecipePreparation from '../components/recipe/RecipePreparation';
 import RestoredAltitudeBanner from '../components/RestoredAltitudeBanner';
 import Screen from '../components/Screen';
-import StartSessionButton from '../components/StartSessionButton';
+import StartSessionButton from '../components/session/StartSessionButton';
 import { getRecipe } from '../content';
 import PackField from '../forms/PackField';
 import useSettings from '../hooks/useSettings';
-import EnglishContent from '../components/EnglishContent';
 import { DEFAULT_LANGUAGE_TAG } from '../i18n/languages';
 
 export default function RecipeDetailScreen({ navigation, route }) {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import RecipeList from '../components/RecipeList';
+import RecipeList from '../components/recipe/RecipeList';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import Tabs from '../components/Tabs';

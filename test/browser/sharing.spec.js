@@ -1,6 +1,5 @@
 const jsQR = require('jsqr');
 const { PNG } = require('pngjs');
-
 const batchFile = require('../fixtures/batch-v1.json');
 const {
   chooseFiles,

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-
 import appConfig from '../../app.config';
 import easConfig from '../../eas.json';
 

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { convertFeetToMeters, parseAltitude } from '../../src/domain/altitude';
 
 const createRange = (max) => Array.from({ length: max + 1 }, (_, index) => index);

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import recipes from '../../src/content/recipes.json';
 import {
   getJarSizes,

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-
 import { createEmitter } from './emitter';
 
 export function createFakeQrScanner() {

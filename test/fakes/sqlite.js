@@ -1,5 +1,4 @@
 import initSqlJs from 'sql.js';
-
 import { createFakeFiles } from './files';
 import { createSqliteConnection } from './sqliteConnection';
 

@@ -1,7 +1,6 @@
 import './nativeModules';
 
 import { addEventListener, configure } from '@react-native-community/netinfo';
-
 import { createConnectivity } from '../../src/platform/connectivity';
 
 test('turns the reachability probe off', () => {

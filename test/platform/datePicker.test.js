@@ -3,7 +3,6 @@ import './nativeModules';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
 import { createDatePicker } from '../../src/platform/datePicker';
 
 const { DatePickerView } = createDatePicker();

@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-
 import { createDocumentPicker } from '../../src/platform/documentPicker';
 import { createFiles } from '../../src/platform/files';
 

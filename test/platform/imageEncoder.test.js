@@ -1,5 +1,4 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-
 import { createImageEncoder } from '../../src/platform/imageEncoder';
 
 jest.mock('expo-image-manipulator', () => ({

@@ -7,7 +7,6 @@ import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppState } from 'react-native';
-
 import { createPlatform } from '../../src/platform';
 import { createFakePlatform } from '../fakes/platform';
 

@@ -4,7 +4,6 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { Platform } from 'react-native';
-
 import { createLocation } from '../../src/platform/location';
 
 jest.mock('expo-location', () => ({

@@ -2,7 +2,6 @@ import './nativeModules';
 
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-
 import { createNotifier } from '../../src/platform/notifier';
 
 // Scheduling stays real down to the native module, so triggers pass the library's parseTrigger.

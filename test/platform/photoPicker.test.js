@@ -4,7 +4,6 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-
 import { createPhotoPicker } from '../../src/platform/photoPicker';
 
 jest.mock('expo-image-picker');

@@ -1,5 +1,4 @@
 import { printAsync, printToFileAsync } from 'expo-print';
-
 import { createPrinter } from '../../src/platform/printer';
 
 jest.mock('expo-print');

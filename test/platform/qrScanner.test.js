@@ -1,6 +1,5 @@
 import { render } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
-
 import { createQrScanner } from '../../src/platform/qrScanner';
 
 jest.mock('expo-camera', () => ({

@@ -1,5 +1,4 @@
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
 import { createFiles } from '../../src/platform/files';
 import { createSqlite } from '../../src/platform/sqlite';
 

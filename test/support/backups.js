@@ -1,5 +1,4 @@
 import JSZip from 'jszip';
-
 import { createBackup } from '../../src/services/backup/createBackup';
 import { readBackup } from '../../src/services/backup/readBackup';
 import { restoreBackup } from '../../src/services/backup/restoreBackup';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { getRecipe } from '../../content';
 import { radii, spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
+import JarArtwork from '../artwork/JarArtwork';
 import Icon from '../Icon';
-import JarArtwork from '../JarArtwork';
 
 const JARS = [
   { recipeId: 'green-beans', size: 70 },

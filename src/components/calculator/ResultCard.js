@@ -7,12 +7,12 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Card from '../Card';
-import DialNotes from '../DialNotes';
-import LowAcidBanner from '../LowAcidBanner';
 import { METHOD_TONES } from '../MethodBadge';
-import RecipeBadges from '../RecipeBadges';
 import QuantityFigure from '../QuantityFigure';
+import DialNotes from '../recipe/DialNotes';
+import LowAcidBanner from '../recipe/LowAcidBanner';
 import PressureAnswer from '../recipe/PressureAnswer';
+import RecipeBadges from '../recipe/RecipeBadges';
 import BracketChart from './BracketChart';
 
 function MinutesFigure({ minutes, style }) {
@@ -93,7 +93,6 @@ function Result({ lookup, unit }) {
 
 /** `lookup` is the argument of `getProcessSchedule`. */
 export default function ResultCard({ lookup, unit }) {
-  const { t } = useTranslation();
   return (
     <Card stripeColor={METHOD_TONES[getMethod(lookup.recipe)]} style={styles.card}>
       <RecipeBadges recipe={lookup.recipe} />

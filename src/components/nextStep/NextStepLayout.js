@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getRecipe } from '../../content';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
+import JarArtwork from '../artwork/JarArtwork';
 import Button from '../Button';
 import Card from '../Card';
-import JarArtwork from '../JarArtwork';
 
 const MIN_TEXT_WIDTH = 120;
 

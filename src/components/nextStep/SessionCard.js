@@ -13,7 +13,7 @@ import useNotificationStatus from '../../hooks/useNotificationStatus';
 import useStepLabel from '../../hooks/useStepLabel';
 import Badge from '../Badge';
 import Banner from '../Banner';
-import Countdown from '../Countdown';
+import Countdown from '../session/Countdown';
 import LiveProgressBar from './LiveProgressBar';
 import NextStepLayout from './NextStepLayout';
 

@@ -5,14 +5,14 @@ import { getPackTables } from '../../domain/recipeTables';
 import useFormatters from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
+import JarArtwork from '../artwork/JarArtwork';
 import Card from '../Card';
-import JarArtwork from '../JarArtwork';
-import LowAcidBanner from '../LowAcidBanner';
 import { METHOD_TONES } from '../MethodBadge';
-import RecipeBadges from '../RecipeBadges';
 import QuantityFigure from '../QuantityFigure';
+import LowAcidBanner from './LowAcidBanner';
 import { getPackLabelKey } from './packLabel';
 import PressureAnswer from './PressureAnswer';
+import RecipeBadges from './RecipeBadges';
 
 /** Shows every pack and jar size at once, so that no hidden default can be misread. */
 export default function AnswerCard({ recipe, altitudeFt, gauge, dialErrorPsi }) {

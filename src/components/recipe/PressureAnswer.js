@@ -4,10 +4,10 @@ import { GAUGES } from '../../domain/gauges';
 import { getProcessSchedule } from '../../domain/processSchedule';
 import { spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
+import GaugeArtwork from '../artwork/GaugeArtwork';
 import Banner from '../Banner';
-import DialNotes from '../DialNotes';
-import GaugeArtwork from '../GaugeArtwork';
 import QuantityFigure from '../QuantityFigure';
+import DialNotes from './DialNotes';
 
 function GaugePressure({ lookup, isCompact }) {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { getMethod, getProcessSchedule, getScheduleBrackets } from '../../domain
 import { getPackTables } from '../../domain/recipeTables';
 import useFormatters from '../../hooks/useFormatters';
 import AppText from '../AppText';
-import DialSourceNote from '../DialSourceNote';
 import SourceLink from '../SourceLink';
 import Table from '../Table';
 import TitledCard from '../TitledCard';
+import DialSourceNote from './DialSourceNote';
 import { getPackLabelKey } from './packLabel';
 
 /** One row per bracket. `getValueTexts(altitudeFt)` returns the texts of its other columns. */

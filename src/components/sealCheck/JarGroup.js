@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { getRecipe } from '../../content';
 import { radii, spacing, useTheme } from '../../theme';
+import JarArtwork from '../artwork/JarArtwork';
 import Icon from '../Icon';
-import JarArtwork from '../JarArtwork';
 
 const JAR_HEIGHTS = [72, 96, 72];
 

@@ -1,5 +1,4 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-
 import { getCheckIds, isStepAnswered } from './checklists';
 import { applyChoices, assertJarCount } from './choices';
 import { getStepId, getStepIndexAtOffset } from './steps';

@@ -1,5 +1,4 @@
 import { millisecondsInHour, millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
-
 import { getStepId } from './steps';
 
 // USDA Complete Guide to Home Canning (2015), pp. 1-18 and 1-21 to 1-22.

@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import JarArtwork from '../../components/artwork/JarArtwork';
 import Button from '../../components/Button';
 import CheckboxRow from '../../components/CheckboxRow';
 import EmptyState from '../../components/EmptyState';
 import GroupedList from '../../components/GroupedList';
-import JarArtwork from '../../components/JarArtwork';
 import ModalScreen from '../../components/ModalScreen';
 import NoMatchState from '../../components/NoMatchState';
 import QueryStatus from '../../components/QueryStatus';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import JarArtwork from '../../components/artwork/JarArtwork';
 import Icon from '../../components/Icon';
-import JarArtwork from '../../components/JarArtwork';
 import Touchable from '../../components/Touchable';
 import useFormatters from '../../hooks/useFormatters';
 import { radii, spacing, useTheme } from '../../theme';

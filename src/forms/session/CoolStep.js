@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import CannerArtwork from '../../components/artwork/CannerArtwork';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import NumberedList from '../../components/NumberedList';
@@ -9,7 +10,6 @@ import useClockValue from '../../hooks/useClockValue';
 import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
 import AlarmBanner from './AlarmBanner';
-import CannerArtwork from './CannerArtwork';
 import DelayedButton from './DelayedButton';
 import StepFrame from './StepFrame';
 import TimeCompleteCard from './TimeCompleteCard';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import UnprocessedFoodAdvice from '../../components/UnprocessedFoodAdvice';
+import UnprocessedFoodAdvice from '../../components/session/UnprocessedFoodAdvice';
 import { MAX_IDLE_TIME } from '../../domain/session/timer';
 import useAbandonSession from '../../hooks/useAbandonSession';
 import useAnnouncement from '../../hooks/useAnnouncement';

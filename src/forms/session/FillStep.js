@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import HeadspaceCard from '../../components/HeadspaceCard';
-import RecipeCautions from '../../components/RecipeCautions';
-import RecipePreparation from '../../components/RecipePreparation';
+import HeadspaceCard from '../../components/recipe/HeadspaceCard';
+import RecipeCautions from '../../components/recipe/RecipeCautions';
+import RecipePreparation from '../../components/recipe/RecipePreparation';
 import RichText from '../../components/RichText';
 import SectionHeading from '../../components/SectionHeading';
 import TitledCard from '../../components/TitledCard';

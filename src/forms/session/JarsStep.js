@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
-import RecipeBadges from '../../components/RecipeBadges';
+import RecipeBadges from '../../components/recipe/RecipeBadges';
 import { isStepAnswered } from '../../domain/session/checklists';
 import { applyChoices, getOfferedJarSizes } from '../../domain/session/choices';
 import { isSmallPressureLoad } from '../../domain/session/preparation';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
+import CannerArtwork from '../../components/artwork/CannerArtwork';
 import Banner from '../../components/Banner';
 import { getStepId } from '../../domain/session/steps';
 import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
 import { spacing } from '../../theme';
-import CannerArtwork from './CannerArtwork';
 import { getConditionKeys } from './conditionKeys';
 import HeldButtons from './HeldButtons';
 import ScheduleFigures from './ScheduleFigures';

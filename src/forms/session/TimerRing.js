@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import AppText from '../../components/AppText';
-import Countdown from '../../components/Countdown';
+import Countdown from '../../components/session/Countdown';
 import { getRemainingSec, getTimerDurationSec } from '../../domain/session/timer';
 import useClockValue from '../../hooks/useClockValue';
 import useFormatters from '../../hooks/useFormatters';

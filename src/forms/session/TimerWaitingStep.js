@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import CannerArtwork from '../../components/artwork/CannerArtwork';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,7 +9,6 @@ import { canGoBack } from '../../domain/session/reducer';
 import { getTimerCondition, isTimerRestart } from '../../domain/session/timer';
 import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
-import CannerArtwork from './CannerArtwork';
 import { getConditionKeys } from './conditionKeys';
 import DelayedButton from './DelayedButton';
 import ScheduleFigures from './ScheduleFigures';

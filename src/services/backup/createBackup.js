@@ -1,5 +1,4 @@
 import JSZip from 'jszip';
-
 import {
   DATABASE_ENTRY_NAME,
   getBackupBaseName,

@@ -1,5 +1,4 @@
 import JSZip from 'jszip';
-
 import { indexArchiveEntries } from '../../domain/backup/archiveEntries';
 import {
   DATABASE_ENTRY_NAME,

@@ -1,5 +1,4 @@
 const { expect } = require('@playwright/test');
-
 const { advanceClock, isAlarmPlaying } = require('./app');
 
 const MINUTE_MS = 60_000;

@@ -1,5 +1,4 @@
 import { array, assert, constant, constantFrom, integer, oneof, property } from 'fast-check';
-
 import { getStepId } from '../../../src/domain/session/steps';
 import {
   APPLESAUCE_PINTS,

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
-import DelayedButton from '../../../src/forms/session/DelayedButton';
 import { I18nextProvider } from 'react-i18next';
+import DelayedButton from '../../../src/forms/session/DelayedButton';
 import i18n from '../../../src/i18n';
 import { ThemeProvider } from '../../../src/theme';
 

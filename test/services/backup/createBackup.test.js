@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import { MAX_BACKUP_BYTES } from '../../../src/domain/limits';
 import { createBackup, planBackup, shareBackup } from '../../../src/services/backup/createBackup';
 import { getPhotoFileUri } from '../../../src/services/photoFiles';

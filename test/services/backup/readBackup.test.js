@@ -1,5 +1,4 @@
 import JSZip from 'jszip';
-
 import { MAX_BACKUP_BYTES } from '../../../src/domain/limits';
 import { readBackup } from '../../../src/services/backup/readBackup';
 import {

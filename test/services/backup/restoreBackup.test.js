@@ -1,7 +1,5 @@
-import { randomBytes } from 'node:crypto';
-
 import JSZip from 'jszip';
-
+import { randomBytes } from 'node:crypto';
 import { restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { deleteOrphanedPhotos } from '../../../src/services/orphanedPhotos';
 import { addPhotos } from '../../../src/services/photos';

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { restoreBackupBytes } from '../../support/backups';
 import { createServiceContext } from '../../support/createServiceContext';
 import { readStoredData } from '../../support/storedData';

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getMethod } from '../../domain/processSchedule';
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import JarArtwork from '../artwork/JarArtwork';
+import Card from '../Card';
+import Icon from '../Icon';
+import { METHOD_TONES } from '../MethodBadge';
+import RecipeBadges from './RecipeBadges';
+
+function RecipeRow({ recipe, onSelect }) {
+  const { t } = useTranslation();
+  return (
+    <Card
+      stripeColor={METHOD_TONES[getMethod(recipe)]}
+      style={styles.row}
+      onPress={() => onSelect(recipe.id)}
+    >
+      <JarArtwork artwork={recipe.artwork} size={62} />
+      <View style={styles.text}>
+        <AppText variant="cardTitle">{t(recipe.name)}</AppText>
+        <AppText variant="detail" color="secondaryText" style={styles.jarSizes}>
+          {recipe.jarSizes.map((jarSize) => t(`common.jarSizes.${jarSize}`)).join(' · ')}
+        </AppText>
+        <RecipeBadges recipe={recipe} />
+      </View>
+      <Icon name="chevron-forward" size={18} color="secondaryText" />
+    </Card>
+  );
+}
+
+export default memo(RecipeRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: spacing.gap },
+  text: { flex: 1 },
+  jarSizes: { marginBottom: spacing.tiny },
+});

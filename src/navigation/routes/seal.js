@@ -1,4 +1,0 @@
-export const sealRoutes = {
-  SealCheck: () => require('../../screens/SealCheckScreen').default,
-  Troubleshooting: () => require('../../screens/TroubleshootingScreen').default,
-};

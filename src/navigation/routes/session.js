@@ -1,3 +1,0 @@
-export const sessionRoutes = {
-  Session: () => require('../../screens/SessionScreen').default,
-};
