@@ -12,7 +12,8 @@ function createDatabase(sqlite, connection) {
 
   function enqueueTask(task) {
     const result = queueTail.then(() => task(connection));
-    queueTail = Promise.allSettled([result]);
+    // The tail drops the result, which for a backup holds every photo.
+    queueTail = Promise.allSettled([result]).then(() => undefined);
     return result;
   }
 

@@ -120,7 +120,8 @@ CREATE TABLE pantryItem (
   searchText TEXT NOT NULL
 ) STRICT;
 CREATE INDEX pantryItemByLocation ON pantryItem (locationKey, bestBy, id);
-CREATE INDEX stockedPantryItemByBestBy ON pantryItem (bestBy) WHERE jarsLeft > 0;
+CREATE INDEX stockedPantryItemByBestBy ON pantryItem (bestBy, jarsLeft, reminderOn)
+  WHERE jarsLeft > 0;
 `;
 
 // The script at index N upgrades schema version N to N + 1. A released script never changes.
