@@ -1,5 +1,6 @@
+import { Keyboard } from 'react-native';
 import { advanceClock, getRouteName, press, restartApp } from './support/renderApp';
-import { completeTimer, renderSession } from './support/renderSession';
+import { completeTimer, pressWhenEnabled, renderSession } from './support/renderSession';
 import { buildRunningSession, DAY_MS, MINUTE_MS } from './support/sessions';
 
 // The glossary stands for any screen other than the session's.
@@ -21,7 +22,7 @@ describe('keep-awake', () => {
 
   test('ends on Pause', async () => {
     const { platform } = await renderSession(buildRunningSession('vent'));
-    await press('Pause');
+    await pressWhenEnabled('Pause');
     expect(platform.keepAwake.isActive()).toBe(false);
   });
 });
@@ -35,6 +36,14 @@ describe('the alarm', () => {
     expect(platform.alarm.isPlaying()).toBe(true);
     await press('Stop alarm');
     expect(platform.alarm.isPlaying()).toBe(false);
+  });
+
+  test('dismisses the keyboard', async () => {
+    const { platform } = await renderOtherScreen();
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+    await advanceClock(platform, 10 * MINUTE_MS);
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
+    dismissSpy.mockRestore();
   });
 
   test('opens the session when it is stopped', async () => {

@@ -1,3 +1,4 @@
+import { endOfDay } from 'date-fns/endOfDay';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -5,19 +6,26 @@ export const COOLING_HOURS = 12;
 const LAST_REMINDER_HOURS = 22;
 export const UNSEALED_JAR_LIMIT_HOURS = 24;
 
+function getTimesAfterProcess({ processEndedAt, finishedAt }) {
+  return {
+    processEndedAt,
+    opensAt: finishedAt + hoursToMilliseconds(COOLING_HOURS),
+    lastReminderAt: processEndedAt + hoursToMilliseconds(LAST_REMINDER_HOURS),
+    deadlineAt: processEndedAt + hoursToMilliseconds(UNSEALED_JAR_LIMIT_HOURS),
+  };
+}
+
 /**
  * Returns the instants of the seal check of `batch`, in epoch milliseconds.
  * A batch logged afterwards has no `processEndedAt` and counts from the start of its date.
  */
 export function getSealCheckTimes(batch) {
-  const processEndedAt = batch.processEndedAt ?? parseISO(batch.date).getTime();
-  const coolingStartedAt = batch.processEndedAt === null ? processEndedAt : batch.finishedAt;
-  return {
-    processEndedAt,
-    opensAt: coolingStartedAt + hoursToMilliseconds(COOLING_HOURS),
-    lastReminderAt: processEndedAt + hoursToMilliseconds(LAST_REMINDER_HOURS),
-    deadlineAt: processEndedAt + hoursToMilliseconds(UNSEALED_JAR_LIMIT_HOURS),
-  };
+  if (batch.processEndedAt !== null) return getTimesAfterProcess(batch);
+
+  const dayStartMs = parseISO(batch.date).getTime();
+  const times = getTimesAfterProcess({ processEndedAt: dayStartMs, finishedAt: dayStartMs });
+  // Shown as "Aug 14, 11:59 PM", because "Aug 15, 12:00 AM" can be read as the end of Aug 15.
+  return { ...times, deadlineAt: Math.min(times.deadlineAt, endOfDay(dayStartMs).getTime()) };
 }
 
 export function isSealCheckOpen(batch, nowMs) {

@@ -48,7 +48,7 @@ describe('seal check times', () => {
   test('a batch logged afterwards counts from the start of its date', () => {
     expect(getSealCheckTimes({ ...batch, processEndedAt: null })).toMatchObject({
       opensAt: new Date('2027-08-14T12:00').getTime(),
-      deadlineAt: new Date('2027-08-15T00:00').getTime(),
+      deadlineAt: new Date('2027-08-14T23:59:59.999').getTime(),
     });
   });
 });

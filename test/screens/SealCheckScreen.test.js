@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '../support/sessions';
 
 const DISCARD_ADVICE =
   'Discard the food without tasting it, unless it was refrigerated or frozen within 24 hours of processing.';
-const SALVAGE_OFFER = /Refrigerate and use|reprocess|How to save the food/;
+const SALVAGE_OFFER = /Refrigerate and use|reprocess|How to keep the food/;
 
 const queryJar = (name) => screen.queryByRole('button', { name });
 
@@ -23,7 +23,7 @@ describe('while the jars cool', () => {
   test('counts down instead of showing the jars', async () => {
     await advanceClock(platform, 20 * MINUTE_MS);
 
-    expect(screen.getByText('Check ready in 10 h 40 min')).toBeOnTheScreen();
+    expect(screen.getByText('Seal check ready in 10 h 40 min')).toBeOnTheScreen();
     expect(queryJar('Jar 1: Unmarked')).toBeNull();
   });
 
@@ -73,6 +73,16 @@ describe('an unsealed jar', () => {
     expect(screen.getByText(DISCARD_ADVICE)).toBeOnTheScreen();
   });
 
+  test('of a batch logged for today gets a deadline that names today', async () => {
+    const { platform } = await renderSealCheck(
+      buildPendingBatch(0, { date: '2027-08-14', processEndedAt: null }),
+    );
+    await advanceClock(platform, 3 * HOUR_MS);
+    await markJarNotSealed(1);
+
+    expect(screen.getByText(/by Aug 14, 11:59\sPM\./)).toBeOnTheScreen();
+  });
+
   test('of a batch logged for yesterday counts from the start of that day', async () => {
     await renderSealCheck(buildPendingBatch(0, { date: '2027-08-13', processEndedAt: null }));
     await markJarNotSealed(1);
@@ -81,7 +91,7 @@ describe('an unsealed jar', () => {
   });
 
   test.each([
-    [14, 'How to save the food', /refrigerate the food and eat it within/],
+    [14, 'How to keep the food', /refrigerate the food and eat it within/],
     [48, 'How to discard it safely', /Never taste suspect food/],
   ])(
     'found at %i hours leads to the answer for "%s"',

@@ -110,7 +110,7 @@ describe('Abandon', () => {
     ['process', 1],
   ])('on the %s step shows the discard advice %i times', async (stepId, expectedCount) => {
     await openAbandonDialog(stepId);
-    expect(screen.queryAllByText(/^Food left out/)).toHaveLength(expectedCount);
+    expect(screen.queryAllByText(/^Food left unrefrigerated/)).toHaveLength(expectedCount);
   });
 });
 
@@ -122,7 +122,7 @@ describe("the timer's notification", () => {
   ])('is cancelled by %j', async (buttonNames) => {
     const { platform } = await renderSession(buildRunningSession('process'));
     expect(await platform.notifier.getScheduledIds()).toHaveLength(1);
-    for (const name of buttonNames) await press(name);
+    for (const name of buttonNames) await pressWhenEnabled(name);
     expect(await platform.notifier.getScheduledIds()).toEqual([]);
   });
 

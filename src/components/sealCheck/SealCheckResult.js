@@ -33,7 +33,7 @@ export default function SealCheckResult({ batch, seals, pantryItem }) {
         label={t('journal.printLabels')}
         onPress={() => navigation.navigate('Labels', { batchIds: [batch.id] })}
       />
-      <Button label={t('sealCheck.openPantry')} onPress={() => navigation.replace('Pantry')} />
+      <Button label={t('sealCheck.openPantry')} onPress={() => navigation.popTo('Pantry')} />
     </ButtonRow>
   ) : (
     <Button label={t('common.done')} onPress={navigation.goBack} />

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRecipe } from '../../content';
 import { getStepId } from '../../domain/session/steps';
@@ -25,6 +26,11 @@ export default function AlarmOverlay({ session, onStop }) {
     { backgroundColor: colors.headerSurface, borderColor: colors.headerBorder },
   ];
   useAnnouncement(title);
+
+  // An open keyboard would stay above the overlay and cover its button.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <TopOverlay label={title} onClose={onStop}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { REFRIGERATED_LIFE } from '../../domain/session/preparation';
+import { BOIL_BEFORE_TASTING, REFRIGERATED_LIFE } from '../../domain/session/preparation';
 import { MAX_IDLE_TIME } from '../../domain/session/timer';
 import useFormatters from '../../hooks/useFormatters';
 import Banner from '../Banner';
@@ -8,7 +8,11 @@ import Banner from '../Banner';
 export default function UnprocessedFoodAdvice() {
   const { t } = useTranslation();
   const { formatValues } = useFormatters();
-  const limits = formatValues({ idleLimit: MAX_IDLE_TIME, storageLimit: REFRIGERATED_LIFE });
+  const limits = formatValues({
+    idleLimit: MAX_IDLE_TIME,
+    storageLimit: REFRIGERATED_LIFE,
+    boilTime: BOIL_BEFORE_TASTING,
+  });
   return (
     <>
       <Banner tone="danger" icon="trash-outline" message={t('session.advice.leftOut', limits)} />

@@ -12,7 +12,14 @@ function getEquipmentCheckIds(session, recipe) {
   ];
 }
 
-/** Returns the Fill step's checks for the session's jar size: content texts, each with an `id`. */
+/** `session.jarSize` is the largest jar, so a load of quarts can also hold pints that need acid. */
+function addSmallerJarAcid(check, recipe) {
+  if (check.id !== 'acidQuart') return check;
+  const { values } = recipe.requiredChecks.find(({ id }) => id === 'acidPint');
+  return { ...check, detail: { key: 'session.fill.smallerJarAcid', values } };
+}
+
+/** Returns the Fill step's checks: content texts, each with an `id` and an optional `detail`. */
 export function getFillChecks(session, recipe) {
   const headspaceCheck = {
     id: 'headspace',
@@ -20,7 +27,8 @@ export function getFillChecks(session, recipe) {
     values: { length: { amount: recipe.headspaceIn, unit: 'in' } },
   };
   const isApplicable = ({ jarSizes }) => !jarSizes || jarSizes.includes(session.jarSize);
-  return [...recipe.requiredChecks.filter(isApplicable), headspaceCheck];
+  const recipeChecks = recipe.requiredChecks.filter(isApplicable);
+  return [...recipeChecks.map((check) => addSmallerJarAcid(check, recipe)), headspaceCheck];
 }
 
 /** Returns the ids that must be ticked in `session.checklist` to pass the current step. */

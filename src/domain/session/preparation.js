@@ -4,6 +4,7 @@ export const MIN_CANNER_QUART_COUNT = 4;
 export const PRESSURE_CANNER_WATER_DEPTH = { amount: 2, maxAmount: 3, unit: 'in' };
 export const COOLING_JAR_SPACING = { amount: 1, unit: 'in' };
 export const REFRIGERATED_LIFE = { amount: 2, unit: 'day' };
+export const BOIL_BEFORE_TASTING = { amount: 20, unit: 'min' };
 
 const PREHEAT_DEGREES_F = { raw: 140, hot: 180 };
 const MIN_PRESSURE_LOAD = { quart: 2, pint: 4, halfPint: 8 };

@@ -9,7 +9,8 @@ import UnsealedJarAdvice from '../../components/sealCheck/UnsealedJarAdvice';
 import UnsavedChangesDialog from '../../components/UnsavedChangesDialog';
 import { getRecipe } from '../../content';
 import { MAX_LOCATION_LENGTH } from '../../domain/limits';
-import { countSeals, markRemainingSealed } from '../../domain/sealCheck';
+import { COOLING_HOURS, countSeals, markRemainingSealed } from '../../domain/sealCheck';
+import useFormatters from '../../hooks/useFormatters';
 import useSaveAction from '../../hooks/useSaveAction';
 import useServiceContext from '../../hooks/useServiceContext';
 import { saveSealCheck } from '../../services/sealCheck';
@@ -21,6 +22,7 @@ import SealGrid from './SealGrid';
 export default function SealCheckForm({ batch }) {
   const { t } = useTranslation();
   const serviceContext = useServiceContext();
+  const { formatQuantity } = useFormatters();
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     defaultValues: { seals: Array(batch.jarCount).fill(null), location: '' },
@@ -55,7 +57,11 @@ export default function SealCheckForm({ batch }) {
 
   return (
     <SealCheckFrame batch={batch} actionBar={actionBar}>
-      <RichText i18nKey="sealCheck.instructions" color="secondaryText" />
+      <RichText
+        i18nKey="sealCheck.instructions"
+        values={{ time: formatQuantity({ amount: COOLING_HOURS, unit: 'hour' }) }}
+        color="secondaryText"
+      />
       <SealGrid seals={seals} artwork={getRecipe(batch.recipeId)?.artwork} onChange={setSeals} />
       {unmarkedCount > 0 && (
         <Button

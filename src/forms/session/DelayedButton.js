@@ -5,7 +5,7 @@ const ENABLE_DELAY_MS = 600;
 
 /**
  * A button that is briefly disabled after it appears. It takes the position of the button just
- * pressed, so the second half of a double tap would otherwise start or confirm a timer.
+ * pressed, so the second half of a double tap would otherwise start, pause or confirm a timer.
  */
 export default function DelayedButton(buttonProps) {
   const [isEnabled, setIsEnabled] = useState(false);

@@ -20,6 +20,7 @@ export default function FillStep({ session, recipe }) {
   const { t } = useTranslation();
   const { formatValues } = useFormatters();
   const { dispatch, hasSaveFailed } = useSessionAction(session);
+  const translateText = ({ key, values }) => t(key, formatValues(values));
   const cannerValues = formatValues({
     depth: PRESSURE_CANNER_WATER_DEPTH,
     temperature: getPreheatTemperature(session.pack),
@@ -49,7 +50,8 @@ export default function FillStep({ session, recipe }) {
           session={session}
           checkId={check.id}
           dispatch={dispatch}
-          label={t(check.key, formatValues(check.values))}
+          label={translateText(check)}
+          detail={check.detail && translateText(check.detail)}
         />
       ))}
     </StepFrame>

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import JarArtwork from '../../components/artwork/JarArtwork';
 import Card from '../../components/Card';
 import NumberedList from '../../components/NumberedList';
 import RichText from '../../components/RichText';
+import JarGroup from '../../components/sealCheck/JarGroup';
 import TextField from '../../components/TextField';
-import { countCharacters, MAX_LOT_LENGTH } from '../../domain/limits';
+import { MAX_LOT_LENGTH } from '../../domain/limits';
 import { COOLING_HOURS } from '../../domain/sealCheck';
 import { COOLING_JAR_SPACING } from '../../domain/session/preparation';
 import useFormatters from '../../hooks/useFormatters';
@@ -16,27 +15,25 @@ import useSaveAction from '../../hooks/useSaveAction';
 import useServiceContext from '../../hooks/useServiceContext';
 import useSessionAction from '../../hooks/useSessionAction';
 import { finishSession } from '../../services/sessions';
-import { spacing } from '../../theme';
+import { createLengthRule } from '../lengthRule';
 import DelayedButton from './DelayedButton';
 import JarCountField from './JarCountField';
 import StepFrame from './StepFrame';
 
 const QUANTITIES = { spacing: COOLING_JAR_SPACING, time: { amount: COOLING_HOURS, unit: 'hour' } };
 
-const isValidLot = (lot) => countCharacters(lot.trim()) <= MAX_LOT_LENGTH;
-
 export default function FinishStep({ session, recipe }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const serviceContext = useServiceContext();
-  const { formatNumber, formatValues } = useFormatters();
+  const { formatValues } = useFormatters();
   const { dispatch, hasSaveFailed: hasDraftFailed } = useSessionAction(session);
   const { control, handleSubmit } = useForm({
     mode: 'onChange',
     defaultValues: { lot: session.lot ?? '' },
   });
   const values = formatValues(QUANTITIES);
-  const lotError = t('common.tooLong', { limit: formatNumber(MAX_LOT_LENGTH) });
+  const lotRule = createLengthRule(t, MAX_LOT_LENGTH);
 
   const { save, hasSaveFailed } = useSaveAction(async ({ lot }) => {
     const name = t(recipe.name);
@@ -51,11 +48,7 @@ export default function FinishStep({ session, recipe }) {
       hasSaveFailed={hasSaveFailed || hasDraftFailed}
       actions={<DelayedButton label={t('session.finish.save')} onPress={handleSubmit(save)} />}
     >
-      <View style={styles.jars}>
-        <JarArtwork artwork={recipe.artwork} size={68} />
-        <JarArtwork artwork={recipe.artwork} size={92} />
-        <JarArtwork artwork={recipe.artwork} size={68} />
-      </View>
+      <JarGroup recipeId={recipe.id} tone="success" icon="checkmark-circle" />
       <AppText role="heading" aria-level={2} variant="screenTitle" isCentered>
         {t('session.finish.title')}
       </AppText>
@@ -72,19 +65,19 @@ export default function FinishStep({ session, recipe }) {
       <Controller
         control={control}
         name="lot"
-        rules={{ validate: isValidLot }}
+        rules={lotRule}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={t('session.finish.lot')}
+            label={t('batch.lot')}
             hint={t('session.finish.lotHint')}
-            error={fieldState.invalid && lotError}
+            error={fieldState.error?.message}
             autoCorrect={false}
             returnKeyType="done"
             value={field.value}
             onChangeText={(lot) => {
               field.onChange(lot);
-              if (isValidLot(lot)) dispatch('editResult', { lot });
+              if (lotRule.validate(lot) === true) dispatch('editResult', { lot });
             }}
           />
         )}
@@ -92,12 +85,3 @@ export default function FinishStep({ session, recipe }) {
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  jars: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: spacing.gap,
-  },
-});

@@ -11,6 +11,7 @@ import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
 import AlarmBanner from './AlarmBanner';
 import { getConditionKeys } from './conditionKeys';
+import DelayedButton from './DelayedButton';
 import HeldButtons from './HeldButtons';
 import ScheduleFigures from './ScheduleFigures';
 import StepFrame from './StepFrame';
@@ -33,7 +34,7 @@ export default function TimerRunningStep({ session, phase }) {
 
   const actions = (
     <ButtonRow>
-      <Button
+      <DelayedButton
         variant={isPaused ? 'primary' : 'secondary'}
         icon={isPaused ? 'play' : 'pause-outline'}
         label={t(isPaused ? 'session.timer.resume' : 'session.timer.pause')}

@@ -106,12 +106,12 @@ describe('a session', () => {
 });
 
 describe('a seal check', () => {
-  test('counts down to "Check ready"', async () => {
+  test('counts down to "Seal check ready"', async () => {
     const { platform } = await renderHome({ batches: [buildPendingBatch(11.5)] });
-    expect(screen.getByText('Check ready in 30 min')).toBeOnTheScreen();
+    expect(screen.getByText('Seal check ready in 30 min')).toBeOnTheScreen();
 
     await advanceClock(platform, 30 * MINUTE_MS);
-    expect(screen.getByText('Check ready')).toBeOnTheScreen();
+    expect(screen.getByText('Seal check ready')).toBeOnTheScreen();
   });
 
   test('within its deadline comes before an overdue one and a cooling one', async () => {

@@ -14,7 +14,7 @@ test('opens a new session on its first step', async () => {
 test('offers to return to an active session', async () => {
   await renderSession(buildSessionAtStep('fill'), { route });
   await press('Start session');
-  await press('Return to it');
+  await press('Return to that session');
   expect(screen.getByText('Step 3 of 7 · Fill')).toBeOnTheScreen();
 });
 

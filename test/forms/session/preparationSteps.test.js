@@ -117,6 +117,11 @@ describe('Fill', () => {
     expect(getContinueButton()).toBeEnabled();
   });
 
+  test('gives the acid for smaller jars in a load of tomato quarts', async () => {
+    await renderSession(buildSessionAtStep('fill', { recipeId: 'tomato-juice', jarSize: 'quart' }));
+    expect(screen.getByText(/^Any smaller jar.* 1 tbsp .* ¼ tsp /)).toBeOnTheScreen();
+  });
+
   test('preheats the water bath to 180 °F for a hot pack', async () => {
     await renderSession(buildSessionAtStep('fill', APPLESAUCE_PINTS));
     expect(screen.getByText(/heat to 180 °F/)).toBeOnTheScreen();

@@ -70,7 +70,7 @@ describe('pressure that drops at minute 18 of 25', () => {
     await pressWhenEnabled('Yes, the whole time');
     await pressWhenEnabled(/^Pressure at zero/);
     await completeTimer(platform, 10);
-    await press('Continue');
+    await pressWhenEnabled('Continue');
     await pressWhenEnabled('Finish and save batch');
     expect(await listStoredBatches(platform)).toMatchObject([{ restartCount: 1 }]);
   });
@@ -86,7 +86,7 @@ describe('Resume', () => {
   async function pauseAndResume() {
     const { platform } = await renderSession(buildRunningSession('process'));
     await advanceClock(platform, 18 * MINUTE_MS);
-    await press('Pause');
+    await pressWhenEnabled('Pause');
     await advanceClock(platform, 20 * MINUTE_MS);
     await press('Resume');
   }
@@ -107,7 +107,7 @@ describe('Resume', () => {
 
   test('is withdrawn after two hours', async () => {
     const { platform } = await renderSession(buildRunningSession('process'));
-    await press('Pause');
+    await pressWhenEnabled('Pause');
     await advanceClock(platform, 2 * HOUR_MS);
     expect(screen.getByText('This session cannot continue')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
@@ -134,6 +134,12 @@ describe('chicken whose app is reopened six days later', () => {
     await pressWhenEnabled('No, or not sure');
     expect(screen.getByText(/discard it without tasting, even if the lids/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /start timer/ })).toBeNull();
+  });
+
+  test('gets a boil time for refrigerated food on "No"', async () => {
+    await reopenLate();
+    await pressWhenEnabled('No, or not sure');
+    expect(screen.getByText(/boil it for 20 min before tasting/)).toBeOnTheScreen();
   });
 
   test.each([
@@ -165,4 +171,20 @@ test.each([
 ])('Cool lists the published order for %j', async (answers, expectedOrder) => {
   await renderSession(buildSessionAtStep('cool', answers));
   expect(screen.UNSAFE_getByProps({ role: 'list' }).children[0]).toHaveTextContent(expectedOrder);
+});
+
+test('Cool does not say to lift the lid of a pressure canner while its timer runs', async () => {
+  await renderSession(buildRunningSession('cool'));
+  expect(screen.getByText('Wait 10 min before opening')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Lift the canner lid/)).toBeNull();
+});
+
+test.each([
+  [GREEN_BEAN_QUARTS, /^Lift the canner lid/],
+  [APPLESAUCE_PINTS, /^The jars are ready/],
+])('Cool shows only the last instruction for %j after its timer', async (answers, expectedText) => {
+  const { platform } = await renderSession(buildRunningSession('cool', answers));
+  await completeTimer(platform, 10);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText('Turn off the heat')).toBeNull();
 });
