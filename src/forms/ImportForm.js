@@ -13,14 +13,11 @@ import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import ReceivedBatchCard from '../components/sharing/ReceivedBatchCard';
 import { countSealedJars } from '../domain/batchPayload';
-import { MAX_LOCATION_LENGTH } from '../domain/limits';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useSaveAction from '../hooks/useSaveAction';
 import useServiceContext from '../hooks/useServiceContext';
 import { importBatch } from '../services/batchImport';
 import { spacing } from '../theme';
-import FormField from './FormField';
-import { createLengthRule } from './lengthRule';
 import LocationField from './LocationField';
 
 /** Shows the `preview` of a received batch and saves it. `onImported` receives the batch's id. */
@@ -97,14 +94,7 @@ export default function ImportForm({ preview, onImported, onCancel }) {
           onChange={setIsPantryChecked}
         />
       )}
-      {shouldAddToPantry && (
-        <FormField
-          component={LocationField}
-          control={control}
-          name="location"
-          rules={createLengthRule(t, MAX_LOCATION_LENGTH)}
-        />
-      )}
+      {shouldAddToPantry && <LocationField control={control} />}
       <BatchProcessCard batch={payload.batch} />
     </Screen>
   );

@@ -1,16 +1,22 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../components/Chip';
 import TextField from '../components/TextField';
+import { MAX_LOCATION_LENGTH } from '../domain/limits';
 import { normalizeSearchText } from '../domain/searchText';
 import useFocusQuery from '../hooks/useFocusQuery';
 import { loadLocations } from '../services/pantry';
 import { spacing } from '../theme';
+import { createLengthRule } from './lengthRule';
 
-/** A pantry location, typed or chosen from those already in use. */
-export default function LocationField({ value, onChange, error }) {
+/** The `location` field of a react-hook-form, typed or chosen from those already in use. */
+export default function LocationField({ control }) {
   const { t } = useTranslation();
   const { data: locations = [] } = useFocusQuery(loadLocations);
+  const rules = createLengthRule(t, MAX_LOCATION_LENGTH);
+  const { field, fieldState } = useController({ control, name: 'location', rules });
+  const { value, onChange } = field;
 
   function renderChip(location) {
     const isSelected = normalizeSearchText(location) === normalizeSearchText(value);
@@ -30,7 +36,7 @@ export default function LocationField({ value, onChange, error }) {
         label={t('pantry.location')}
         placeholder={t('pantry.locationExample')}
         value={value}
-        error={error}
+        error={fieldState.error?.message}
         enterKeyHint="done"
         onChangeText={onChange}
       />

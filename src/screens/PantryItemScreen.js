@@ -13,11 +13,9 @@ import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import UnsavedChangesDialog from '../components/UnsavedChangesDialog';
 import { REMINDER_LEAD_DAYS } from '../domain/bestBy';
-import { MAX_LOCATION_LENGTH } from '../domain/limits';
 import DateField from '../forms/DateField';
 import FormField from '../forms/FormField';
 import JarsLeftField from '../forms/JarsLeftField';
-import { createLengthRule } from '../forms/lengthRule';
 import LocationField from '../forms/LocationField';
 import useFormatters from '../hooks/useFormatters';
 import useNavigateAfterSave from '../hooks/useNavigateAfterSave';
@@ -59,12 +57,7 @@ function PantryItemEditor({ pantryItem, navigation }) {
         name="jarsLeft"
         pantryItem={pantryItem}
       />
-      <FormField
-        component={LocationField}
-        control={control}
-        name="location"
-        rules={createLengthRule(t, MAX_LOCATION_LENGTH)}
-      />
+      <LocationField control={control} />
       <FormField
         component={DateField}
         control={control}

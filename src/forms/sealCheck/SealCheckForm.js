@@ -8,14 +8,11 @@ import SealCheckFrame from '../../components/sealCheck/SealCheckFrame';
 import UnsealedJarAdvice from '../../components/sealCheck/UnsealedJarAdvice';
 import UnsavedChangesDialog from '../../components/UnsavedChangesDialog';
 import { getRecipe } from '../../content';
-import { MAX_LOCATION_LENGTH } from '../../domain/limits';
 import { COOLING_HOURS, countSeals, markRemainingSealed } from '../../domain/sealCheck';
 import useFormatters from '../../hooks/useFormatters';
 import useSaveAction from '../../hooks/useSaveAction';
 import useServiceContext from '../../hooks/useServiceContext';
 import { saveSealCheck } from '../../services/sealCheck';
-import FormField from '../FormField';
-import { createLengthRule } from '../lengthRule';
 import LocationField from '../LocationField';
 import SealGrid from './SealGrid';
 
@@ -72,14 +69,7 @@ export default function SealCheckForm({ batch }) {
         />
       )}
       {unsealedCount > 0 && <UnsealedJarAdvice batch={batch} unsealedCount={unsealedCount} />}
-      {sealedCount > 0 && (
-        <FormField
-          component={LocationField}
-          control={control}
-          name="location"
-          rules={createLengthRule(t, MAX_LOCATION_LENGTH)}
-        />
-      )}
+      {sealedCount > 0 && <LocationField control={control} />}
       <UnsavedChangesDialog hasUnsavedChanges={formState.isDirty} />
     </SealCheckFrame>
   );
