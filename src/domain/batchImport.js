@@ -1,4 +1,5 @@
 import { SHORTENED_NOTES_SUFFIX } from './batchQrText';
+import { MAX_PHOTO_COUNT } from './limits';
 
 export function createImportedBatch(payload, batchId) {
   return {
@@ -21,9 +22,27 @@ function mergeNotes(localNotes, { batch: { notes }, areNotesShortened }) {
 
 /** Returns the changes that Replace makes to `localBatch`. What `payload` lacks is kept. */
 export function getReplacementChanges(localBatch, payload) {
-  const changes = { ...payload.batch, notes: mergeNotes(localBatch.notes, payload) };
+  const changes = {
+    ...payload.batch,
+    lot: payload.batch.lot || localBatch.lot,
+    notes: mergeNotes(localBatch.notes, payload),
+  };
   if (payload.seals !== null) return { ...changes, sealState: 'checked' };
   // Local seal results have one entry per local jar, so they keep their jar count.
   if (localBatch.sealState === 'checked') return { ...changes, jarCount: localBatch.jarCount };
   return changes;
+}
+
+/**
+ * Returns the photos of `payload` to add after `localPhotos`, which are always kept.
+ * `hasExcessPhotos` is true if MAX_PHOTO_COUNT leaves out a new one.
+ */
+export function selectPhotosToAdd(localPhotos, payload) {
+  const localIds = localPhotos.map((photo) => photo.id);
+  const newPhotos = payload.photos.filter((photo) => !localIds.includes(photo.id));
+  const freeSlotCount = Math.max(0, MAX_PHOTO_COUNT - localPhotos.length);
+  return {
+    photos: newPhotos.slice(0, freeSlotCount),
+    hasExcessPhotos: newPhotos.length > freeSlotCount,
+  };
 }

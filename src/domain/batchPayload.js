@@ -6,7 +6,7 @@ import {
 } from './batchPayloadSchema';
 import { MAX_BATCH_FILE_BYTES } from './limits';
 
-/** `sealResults` has one boolean per jar, and `photos` one base64 JPEG per photo. */
+/** `sealResults` has one boolean per jar, and `photos` one `{ id, base64 }` per JPEG. */
 export function createBatchPayload({ batch, sealResults = [], photos = [] }) {
   return {
     format: PAYLOAD_FORMAT,

@@ -1,5 +1,7 @@
 // Metro does not tree-shake, and zod's other entry points import all of its locales.
 import { z } from 'zod/v3';
+import { GAUGES } from './gauges';
+import { JAR_SIZES } from './jarSizes';
 import {
   countCharacters,
   MAX_ALTITUDE_FT,
@@ -35,10 +37,10 @@ const batchSchema = z.object({
     .date()
     .refine((date) => date >= MIN_DATE && date <= MAX_DATE),
   pack: z.enum(['hot', 'raw']).nullable(),
-  jarSize: z.enum(['halfPint', 'pint', 'quart']).nullable(),
+  jarSize: z.enum(JAR_SIZES).nullable(),
   jarCount: createIntegerSchema(MIN_JAR_COUNT, MAX_JAR_COUNT),
   altitudeFt: createIntegerSchema(0, MAX_ALTITUDE_FT).nullable(),
-  gauge: z.enum(['dial', 'weighted']).nullable(),
+  gauge: z.enum(GAUGES).nullable(),
   method: z.enum(['waterBath', 'pressure']).nullable(),
   processMinutes: createIntegerSchema(1, MAX_PROCESS_VALUE).nullable(),
   psi: z.number().positive().max(MAX_PROCESS_VALUE).nullable(),
@@ -51,10 +53,13 @@ const batchSchema = z.object({
 
 // "/9j/" encodes FF D8 FF, the start of every JPEG. zod's base64() can overflow the regular
 // expression stack on megabytes of input; a search for one invalid character cannot.
-const photoSchema = z
+const jpegBase64Schema = z
   .string()
   .startsWith('/9j/')
   .refine((base64) => base64.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(base64));
+
+// Import encodes each photo again, so only its id identifies it on both phones.
+const photoSchema = z.object({ id: idSchema, base64: jpegBase64Schema });
 
 const REQUIRED_FIELDS_BY_METHOD = {
   waterBath: ['altitudeFt', 'processMinutes'],

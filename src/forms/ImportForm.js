@@ -22,7 +22,7 @@ import LocationField from './LocationField';
 
 /** Shows the `preview` of a received batch and saves it. `onImported` receives the batch's id. */
 export default function ImportForm({ preview, onImported, onCancel }) {
-  const { payload, shortfall, isDuplicate, hasPantryItem } = preview;
+  const { payload, shortfall, isDuplicate, hasPantryItem, hasExcessPhotos } = preview;
   const { t } = useTranslation();
   const serviceContext = useServiceContext();
   const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { location: '' } });
@@ -86,6 +86,9 @@ export default function ImportForm({ preview, onImported, onCancel }) {
         </>
       )}
       <ReceivedBatchCard payload={payload} />
+      {isReplacing && hasExcessPhotos && (
+        <Banner tone="warning" icon="images-outline" message={t('batch.photos.full')} />
+      )}
       {payload.seals === null && !isReplacing && <Banner message={t('import.sealCheckPending')} />}
       {canAddToPantry && (
         <CheckboxRow

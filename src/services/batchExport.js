@@ -25,10 +25,17 @@ export async function loadBatchQrCode(serviceContext, { batchId }) {
 /** Opens the share sheet for the batch's file. A photo whose file is missing is left out. */
 export async function shareBatchFile(serviceContext, { batchId }) {
   const { batch, sealResults, photos } = await loadBatchRecords(serviceContext, batchId);
-  const base64Photos = await Promise.all(
-    photos.map((photo) => readPhotoBase64(serviceContext, photo)),
+  const encodedPhotos = await Promise.all(
+    photos.map(async (photo) => ({
+      id: photo.id,
+      base64: await readPhotoBase64(serviceContext, photo),
+    })),
   );
-  const payload = createBatchPayload({ batch, sealResults, photos: base64Photos.filter(Boolean) });
+  const payload = createBatchPayload({
+    batch,
+    sealResults,
+    photos: encodedPhotos.filter((photo) => photo.base64 !== null),
+  });
   await shareExportFile(serviceContext, {
     baseName: `${batch.name} ${batch.date}`,
     extension: 'json',

@@ -1,31 +1,36 @@
-import { createImportedBatch, getReplacementChanges } from '../domain/batchImport';
+import {
+  createImportedBatch,
+  getReplacementChanges,
+  selectPhotosToAdd,
+} from '../domain/batchImport';
 import { countSealedJars, getSealResults } from '../domain/batchPayload';
 import { createPantryItem } from '../domain/pantryItem';
 import { getBatch, insertBatch, updateBatch } from '../storage/batchRepository';
 import { saveJarSeals } from '../storage/jarSealRepository';
 import { getPantryItemByBatchId, insertPantryItem } from '../storage/pantryItemRepository';
-import { deletePhotoRow, listPhotos } from '../storage/photoRepository';
+import { getPhoto, listPhotos } from '../storage/photoRepository';
 import { getSettings } from '../storage/settingsRepository';
 import { deleteOrphanedPhotos } from './orphanedPhotos';
-import { deletePhotoFiles, insertBase64Photo } from './photos';
+import { insertBase64Photo } from './photos';
 
 async function saveBatch(connection, batchId, payload) {
   const localBatch = await getBatch(connection, batchId);
-  if (localBatch)
+  if (localBatch) {
     await updateBatch(connection, batchId, getReplacementChanges(localBatch, payload));
-  else await insertBatch(connection, createImportedBatch(payload, batchId));
+  } else {
+    await insertBatch(connection, createImportedBatch(payload, batchId));
+  }
   if (payload.seals !== null) await saveJarSeals(connection, batchId, getSealResults(payload));
 }
 
-/** Resolves with the photos whose rows were deleted. A payload without photos replaces none. */
-async function replacePhotos(serviceContext, connection, batchId, payload) {
-  if (payload.photos.length === 0) return [];
-  const localPhotos = await listPhotos(connection, batchId);
-  for (const photo of localPhotos) await deletePhotoRow(connection, photo.id);
-  for (const base64 of payload.photos) {
-    await insertBase64Photo(serviceContext, connection, { batchId, base64 });
+async function addNewPhotos(serviceContext, connection, batchId, payload) {
+  const { photos } = selectPhotosToAdd(await listPhotos(connection, batchId), payload);
+  for (const { id, base64 } of photos) {
+    // The id stays with the original batch, so that a later Replace recognizes the photo.
+    const canKeepId = batchId === payload.batch.id && (await getPhoto(connection, id)) === null;
+    const photoId = canKeepId ? id : serviceContext.platform.ids.createUuid();
+    await insertBase64Photo(serviceContext, connection, { batchId, photoId, base64 });
   }
-  return localPhotos;
 }
 
 async function addPantryItem({ platform }, connection, { batchId, jarsLeft, location }) {
@@ -48,15 +53,14 @@ export async function importBatch(
   const { database, platform } = serviceContext;
   const batchId = shouldKeepBoth ? platform.ids.createUuid() : payload.batch.id;
   try {
-    const replacedPhotos = await database.write(async (connection) => {
+    await database.write(async (connection) => {
       await saveBatch(connection, batchId, payload);
       if (shouldAddToPantry) {
         const jarsLeft = countSealedJars(payload);
         await addPantryItem(serviceContext, connection, { batchId, jarsLeft, location });
       }
-      return replacePhotos(serviceContext, connection, batchId, payload);
+      await addNewPhotos(serviceContext, connection, batchId, payload);
     });
-    await deletePhotoFiles(serviceContext, replacedPhotos);
     return batchId;
   } catch (error) {
     // The rollback removes the rows, but not the photo files that were written before it.

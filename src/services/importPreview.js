@@ -1,19 +1,23 @@
 import { getRecipe } from '../content';
+import { selectPhotosToAdd } from '../domain/batchImport';
 import { parseBatchPayload } from '../domain/batchPayload';
 import { MAX_BATCH_FILE_BYTES, MAX_PHOTO_SIZE_PX } from '../domain/limits';
 import { findProcessShortfall } from '../domain/processShortfall';
 import { getBatch } from '../storage/batchRepository';
 import { getPantryItemByBatchId } from '../storage/pantryItemRepository';
+import { listPhotos } from '../storage/photoRepository';
 
 // A received photo is untrusted. Encoding it again proves that it decodes, bounds its size and
-// drops its metadata.
+// drops its metadata. Resolves with null if it does not decode.
 async function sanitizePhoto({ files, ids, imageEncoder }, base64) {
   const receivedUri = `${files.cacheDirectoryUri}imports/${ids.createUuid()}.jpg`;
+  await files.writeBase64(receivedUri, base64);
   let encodedUri;
   try {
-    await files.writeBase64(receivedUri, base64);
     encodedUri = await imageEncoder.encodeJpeg(receivedUri, { maxSizePx: MAX_PHOTO_SIZE_PX });
     return await files.readBase64(encodedUri);
+  } catch {
+    return null;
   } finally {
     await files.deleteFile(receivedUri);
     if (encodedUri) await files.deleteFile(encodedUri);
@@ -22,26 +26,30 @@ async function sanitizePhoto({ files, ids, imageEncoder }, base64) {
 
 /**
  * Validates the text of a QR code or file, and saves nothing. Resolves with `{ errorCode }` or
- * `{ preview: { payload, shortfall, isDuplicate, hasPantryItem } }`.
+ * `{ preview: { payload, shortfall, isDuplicate, hasPantryItem, hasExcessPhotos } }`.
  */
 export async function previewBatchText({ database, platform }, { text }) {
   const { payload, ...refusal } = parseBatchPayload(text);
   if (!payload) return refusal;
 
   const photos = [];
-  try {
-    for (const base64 of payload.photos) photos.push(await sanitizePhoto(platform, base64));
-  } catch {
-    return { errorCode: 'invalidPhoto' };
+  for (const photo of payload.photos) {
+    const base64 = await sanitizePhoto(platform, photo.base64);
+    if (base64 === null) return { errorCode: 'invalidPhoto' };
+    photos.push({ ...photo, base64 });
   }
 
   const { batch } = payload;
-  const preview = await database.read(async (connection) => ({
-    payload: { ...payload, photos },
-    shortfall: findProcessShortfall(batch, getRecipe(batch.recipeId)),
-    isDuplicate: (await getBatch(connection, batch.id)) !== null,
-    hasPantryItem: (await getPantryItemByBatchId(connection, batch.id)) !== null,
-  }));
+  const preview = await database.read(async (connection) => {
+    const localPhotos = await listPhotos(connection, batch.id);
+    return {
+      payload: { ...payload, photos },
+      shortfall: findProcessShortfall(batch, getRecipe(batch.recipeId)),
+      isDuplicate: (await getBatch(connection, batch.id)) !== null,
+      hasPantryItem: (await getPantryItemByBatchId(connection, batch.id)) !== null,
+      hasExcessPhotos: selectPhotosToAdd(localPhotos, payload).hasExcessPhotos,
+    };
+  });
   return { preview };
 }
 

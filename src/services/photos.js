@@ -4,9 +4,9 @@ import { createPhotoFileName, getPhotoFileUri } from './photoFiles';
 
 // A file is written before its row and deleted after it, so a failure leaves at most an orphaned
 // file. Both are written inside one database task, where deleteOrphanedPhotos cannot interleave.
-async function storePhoto(platform, connection, batchId, writeFile) {
+async function storePhoto(platform, connection, { batchId, photoId }, writeFile) {
   const photo = {
-    id: platform.ids.createUuid(),
+    id: photoId ?? platform.ids.createUuid(),
     batchId,
     fileUri: createPhotoFileName(platform),
     createdAt: platform.clock.getNowMs(),
@@ -38,16 +38,16 @@ export async function addPhotos({ database, platform }, { batchId, sourceUris })
     const addedPhotos = [];
     for (const encodedUri of encodedUris.slice(0, freeSlotCount)) {
       const moveFile = (fileUri) => platform.files.moveFile(encodedUri, fileUri);
-      addedPhotos.push(await storePhoto(platform, connection, batchId, moveFile));
+      addedPhotos.push(await storePhoto(platform, connection, { batchId }, moveFile));
     }
     return addedPhotos;
   });
 }
 
 /** Writes the file and the row of an imported JPEG, inside the caller's `database.write` task. */
-export function insertBase64Photo({ platform }, connection, { batchId, base64 }) {
+export function insertBase64Photo({ platform }, connection, { batchId, photoId, base64 }) {
   const writeFile = (fileUri) => platform.files.writeBase64(fileUri, base64);
-  return storePhoto(platform, connection, batchId, writeFile);
+  return storePhoto(platform, connection, { batchId, photoId }, writeFile);
 }
 
 /** Resolves with the JPEG of `photo` as base64, or with null if its file is missing. */

@@ -75,7 +75,7 @@ test('a second app instance imports a screenshot of the code', async ({ page, br
 
 test('refuses a file whose photo does not decode', async ({ page }) => {
   await openImport(page);
-  await openBatchFile(page, { ...batchFile, photos: ['/9j/AAAA'] });
+  await openBatchFile(page, { ...batchFile, photos: [{ id: 'photo-1', base64: '/9j/AAAA' }] });
   await expect(page.getByText("One of its photos can't be read.")).toBeVisible();
 });
 

@@ -6,6 +6,7 @@ import batchFile from '../fixtures/batch-v1.json';
 const serializeWith = (changes) => JSON.stringify({ ...batchFile, ...changes });
 const serializeWithBatch = (changes) =>
   serializeWith({ batch: { ...batchFile.batch, ...changes } });
+const serializeWithPhoto = (base64) => serializeWith({ photos: [{ id: 'photo-1', base64 }] });
 
 describe('parseBatchPayload', () => {
   test.each([
@@ -30,8 +31,8 @@ describe('parseBatchPayload', () => {
     ['version 2', serializeWith({ version: 2, batch: 'changed' }), 'newerVersion'],
     ['31 jars', serializeWithBatch({ jarCount: 31 }), 'invalidJarCount'],
     ['0 jars', serializeWithBatch({ jarCount: 0 }), 'invalidJarCount'],
-    ['a photo that is not a JPEG', serializeWith({ photos: [btoa('<svg/>')] }), 'invalidPhoto'],
-    ['a photo that is not base64', serializeWith({ photos: ['/9j/../a'] }), 'invalidPhoto'],
+    ['a photo that is not a JPEG', serializeWithPhoto(btoa('<svg/>')), 'invalidPhoto'],
+    ['a photo that is not base64', serializeWithPhoto('/9j/../a'), 'invalidPhoto'],
   ])('refuses %s', (_, text, errorCode) => {
     expect(parseBatchPayload(text)).toEqual({ errorCode });
   });
@@ -75,8 +76,8 @@ describe('parseBatchPayload', () => {
   });
 
   test('accepts a photo of 12 MB', () => {
-    const photos = ['/9j/'.padEnd(16_000_000, 'A')];
-    expect(parseBatchPayload(serializeWith({ photos })).errorCode).toBeUndefined();
+    const text = serializeWithPhoto('/9j/'.padEnd(16_000_000, 'A'));
+    expect(parseBatchPayload(text).errorCode).toBeUndefined();
   });
 
   test('counts an emoji as one character', () => {

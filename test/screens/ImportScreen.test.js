@@ -3,6 +3,7 @@ import { loadJournalPage } from '../../src/services/journal';
 import batchFile from '../fixtures/batch-v1.json';
 import { insertBatches } from '../support/insertRecords';
 import { scanQrText } from '../support/qrCodes';
+import { buildBatch } from '../support/records';
 import {
   getRouteName,
   press,
@@ -11,7 +12,12 @@ import {
   typeText,
   withServiceContext,
 } from '../support/renderApp';
-import { buildPayload, readBatchRecords } from '../support/sharedBatches';
+import {
+  buildBase64Photo,
+  buildPayload,
+  readBatchRecords,
+  storeBatchRecords,
+} from '../support/sharedBatches';
 
 const ADD_TO_PANTRY = /Add the sealed jars to my pantry/;
 
@@ -99,7 +105,7 @@ describe('ImportScreen preview', () => {
     await typeText('Location', 'Garage');
     await confirmImport();
     expect(await readRecords(batchFile.batch.id)).toMatchObject({
-      photos: batchFile.photos,
+      photos: [batchFile.photos[0].base64],
       pantryItem: { jarsLeft: 6, location: 'Garage' },
     });
   });
@@ -156,6 +162,15 @@ describe('ImportScreen preview', () => {
     expect(await screen.findByText("Couldn't save, try again")).toBeOnTheScreen();
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Garage');
   });
+});
+
+test('warns that Replace cannot add a photo to a batch that has six', async () => {
+  const batch = buildBatch({ id: batchFile.batch.id });
+  const photos = Array(6).fill(buildBase64Photo('local'));
+  const seed = (serviceContext) => storeBatchRecords(serviceContext, { batch, photos });
+  ({ platform } = await renderApp({ seed, route: ['Import'] }));
+  await openFile();
+  expect(await screen.findByText('To add another photo, delete one first.')).toBeOnTheScreen();
 });
 
 describe('ImportScreen with a duplicate', () => {

@@ -53,19 +53,30 @@ async function importAndRead(receiver, { preview }) {
   return readBatchRecords(receiver, await importBatch(receiver, { payload: preview.payload }));
 }
 
+async function transferFile(sender, receiver, batchId) {
+  receiver.platform.documentPicker.setNextFile(await exportFile(sender, batchId));
+  return importAndRead(receiver, await previewBatchFile(receiver));
+}
+
 describe('shareBatchFile', () => {
   test('round-trips any batch with its seal results and photos', async () => {
     const property = fc.asyncProperty(recordsArbitrary, async (records) => {
-      const file = await exportFile(await createSender(records), records.batch.id);
+      const sender = await createSender(records);
       const receiver = await createServiceContext();
-      receiver.platform.documentPicker.setNextFile(file);
 
-      const received = await importAndRead(receiver, await previewBatchFile(receiver));
+      const received = await transferFile(sender, receiver, records.batch.id);
 
       const expectedBatch = { ...records.batch, origin: 'imported' };
       expect(received).toEqual({ ...records, batch: expectedBatch, pantryItem: null });
     });
     await fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('a batch that is shared back does not duplicate its photo', async () => {
+    const sender = await createSender({ batch: buildBatch(), photos: [buildBase64Photo('a')] });
+    const receiver = await createServiceContext();
+    await transferFile(sender, receiver, 'batch-1');
+    expect((await transferFile(receiver, sender, 'batch-1')).photos).toHaveLength(1);
   });
 
   test('names the file after the batch, without path separators', async () => {

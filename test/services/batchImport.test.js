@@ -9,7 +9,9 @@ import {
   storeBatchRecords,
 } from '../support/sharedBatches';
 
-const RECEIVED_PHOTOS = [buildBase64Photo('first'), buildBase64Photo('second')];
+const buildReceivedPhoto = (id) => ({ id, base64: buildBase64Photo(id) });
+
+const RECEIVED_PHOTOS = ['first', 'second'].map(buildReceivedPhoto);
 const LOCAL_RECORDS = {
   batch: buildBatch({ sealState: 'checked', notes: 'From the north bed, picked at dawn.' }),
   sealResults: SIX_OF_SEVEN_SEALED,
@@ -56,6 +58,12 @@ describe('importBatch with a new batch', () => {
     expect((await importAndRead({ seals }, { shouldAddToPantry })).pantryItem).toBeNull();
   });
 
+  test('imports a photo whose id belongs to another batch', async () => {
+    await importAndRead({ photos: RECEIVED_PHOTOS });
+    const { photos } = await importAndRead({ batch: { id: 'batch-2' }, photos: RECEIVED_PHOTOS });
+    expect(photos).toHaveLength(2);
+  });
+
   test('leaves no row and no file after a failed write', async () => {
     failSecondPhotoWrite();
     await expect(importAndRead({ photos: RECEIVED_PHOTOS })).rejects.toThrow('Disk full');
@@ -95,9 +103,29 @@ describe('importBatch with a duplicate', () => {
     expect(pantryItem).toEqual(LOCAL_RECORDS.pantryItem);
   });
 
-  test('Replace from a file swaps the photos and deletes the old files', async () => {
-    expect((await importAndRead({ photos: RECEIVED_PHOTOS })).photos).toEqual(RECEIVED_PHOTOS);
-    expect(serviceContext.platform.files.listAllUris()).toHaveLength(2);
+  test('Replace keeps the lot when the received batch has none', async () => {
+    expect((await importAndRead({ batch: { lot: '' } })).batch.lot).toBe('270813-1');
+  });
+
+  test('Replace from a file adds its photos after the local ones', async () => {
+    const { photos } = await importAndRead({ photos: RECEIVED_PHOTOS });
+    expect(photos).toEqual(['local', 'first', 'second'].map(buildBase64Photo));
+  });
+
+  test('a repeated Replace adds no photo twice', async () => {
+    await importAndRead({ photos: RECEIVED_PHOTOS });
+    expect((await importAndRead({ photos: RECEIVED_PHOTOS })).photos).toHaveLength(3);
+  });
+
+  test('Replace leaves out the received photos that exceed six', async () => {
+    const { photos } = await importAndRead({ photos: [...'abcdef'].map(buildReceivedPhoto) });
+    expect(photos).toEqual(['local', ...'abcde'].map(buildBase64Photo));
+  });
+
+  test('Keep both copies the photos that the local batch already has', async () => {
+    await importAndRead({ photos: RECEIVED_PHOTOS });
+    const { photos } = await importAndRead({ photos: RECEIVED_PHOTOS }, { shouldKeepBoth: true });
+    expect(photos).toEqual(['first', 'second'].map(buildBase64Photo));
   });
 
   test('a failed Replace changes nothing', async () => {

@@ -21,7 +21,13 @@ function previewFile(overrides) {
 describe('previewBatchFile', () => {
   test('previews the version 1 file', async () => {
     expect(await previewFile()).toEqual({
-      preview: { payload: batchFile, shortfall: null, isDuplicate: false, hasPantryItem: false },
+      preview: {
+        payload: batchFile,
+        shortfall: null,
+        isDuplicate: false,
+        hasPantryItem: false,
+        hasExcessPhotos: false,
+      },
     });
   });
 
@@ -44,12 +50,18 @@ describe('previewBatchFile', () => {
     const encodedUri = 'file:///cache/encoded.jpg';
     await platform.files.writeBase64(encodedUri, buildBase64Photo('encoded'));
     jest.spyOn(platform.imageEncoder, 'encodeJpeg').mockResolvedValue(encodedUri);
-    expect((await previewFile()).preview.payload.photos).toEqual([buildBase64Photo('encoded')]);
+    const { photos } = (await previewFile()).preview.payload;
+    expect(photos).toEqual([{ id: batchFile.photos[0].id, base64: buildBase64Photo('encoded') }]);
   });
 
   test('refuses a photo that does not decode', async () => {
     jest.spyOn(platform.imageEncoder, 'encodeJpeg').mockRejectedValue(new Error('Corrupt JPEG'));
     expect(await previewFile()).toEqual({ errorCode: 'invalidPhoto' });
+  });
+
+  test('does not report a failed cache write as an invalid photo', async () => {
+    jest.spyOn(platform.files, 'writeBase64').mockRejectedValue(new Error('Disk full'));
+    await expect(previewFile()).rejects.toThrow('Disk full');
   });
 
   test('refuses an oversized file without reading it', async () => {

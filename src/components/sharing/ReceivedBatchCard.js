@@ -21,7 +21,7 @@ export default function ReceivedBatchCard({ payload }) {
   const { batch, seals, photos, areNotesShortened } = payload;
   const sealedCount = countSealedJars(payload);
 
-  const renderPhoto = (base64, index) => (
+  const renderPhoto = ({ base64 }, index) => (
     <Image
       key={index}
       accessible
