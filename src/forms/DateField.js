@@ -19,18 +19,20 @@ export default function DateField({ label, value, maximumDate, error, onChange }
   const [isPicking, setIsPicking] = useState(false);
   const valueText = value ? formatLongDate(value) : t('pastBatch.chooseDate');
   const borderColor = error ? colors.dangerText : colors.inputBorder;
+  const pickerValue = value ?? toCalendarDate(clock.getNowMs());
+  const isPickerInline = Platform.OS !== 'android';
 
   function togglePicker() {
     Keyboard.dismiss();
     // An inline picker reports no change for the date that it opens on.
-    if (!value) onChange(toCalendarDate(clock.getNowMs()));
+    if (!value && isPickerInline) onChange(pickerValue);
     setIsPicking(!isPicking);
   }
 
   function handleChange(date) {
     onChange(date);
     // Android's dialog has closed. An inline calendar also reports each change of month or year.
-    if (Platform.OS === 'android') setIsPicking(false);
+    if (!isPickerInline) setIsPicking(false);
   }
 
   return (
@@ -47,10 +49,10 @@ export default function DateField({ label, value, maximumDate, error, onChange }
         </AppText>
         <Icon name={isPicking ? 'chevron-up' : 'chevron-down'} size={18} />
       </Touchable>
-      {isPicking && value && (
+      {isPicking && (
         <datePicker.DatePickerView
           label={label}
-          value={value}
+          value={pickerValue}
           maximumDate={maximumDate}
           locale={locale}
           isDark={isDark}

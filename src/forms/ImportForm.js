@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,20 +9,22 @@ import ButtonRow from '../components/ButtonRow';
 import CheckboxRow from '../components/CheckboxRow';
 import BatchProcessCard from '../components/journal/BatchProcessCard';
 import ProcessShortfallBanner from '../components/journal/ProcessShortfallBanner';
+import UnknownProcessBanner from '../components/journal/UnknownProcessBanner';
 import RadioRow from '../components/RadioRow';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import ReceivedBatchCard from '../components/sharing/ReceivedBatchCard';
 import { countSealedJars } from '../domain/batchPayload';
 import useAnnouncement from '../hooks/useAnnouncement';
+import useNavigateAfterSave from '../hooks/useNavigateAfterSave';
 import useSaveAction from '../hooks/useSaveAction';
 import useServiceContext from '../hooks/useServiceContext';
 import { importBatch } from '../services/batchImport';
 import { spacing } from '../theme';
 import LocationField from './LocationField';
 
-/** Shows the `preview` of a received batch and saves it. `onImported` receives the batch's id. */
-export default function ImportForm({ preview, onImported, onCancel }) {
+/** Shows the `preview` of a received batch and saves it, which opens its Batch Detail. */
+export default function ImportForm({ preview, onCancel }) {
   const { payload, shortfall, isDuplicate, hasPantryItem, hasExcessPhotos } = preview;
   const { t } = useTranslation();
   const serviceContext = useServiceContext();
@@ -33,14 +36,13 @@ export default function ImportForm({ preview, onImported, onCancel }) {
   const canAddToPantry = countSealedJars(payload) > 0 && !(isReplacing && hasPantryItem);
   const shouldAddToPantry = canAddToPantry && isPantryChecked;
 
-  async function saveBatch({ location } = {}) {
+  const { isLeaving, dispatchAfterRender } = useNavigateAfterSave();
+  const { save, isSaving, hasSaveFailed } = useSaveAction(async ({ location }) => {
     const options = { payload, shouldKeepBoth, shouldAddToPantry, location };
-    onImported(await importBatch(serviceContext, options));
-  }
-  // A hidden location field is not validated.
-  const { save, isSaving, hasSaveFailed } = useSaveAction(
-    shouldAddToPantry ? handleSubmit(saveBatch) : saveBatch,
-  );
+    const batchId = await importBatch(serviceContext, options);
+    dispatchAfterRender(StackActions.replace('BatchDetail', { batchId }));
+  });
+  const isBusy = isSaving || isLeaving;
   // A shortfall announces itself, and a second announcement would interrupt it.
   useAnnouncement(!shortfall && t('import.preview'));
 
@@ -51,13 +53,13 @@ export default function ImportForm({ preview, onImported, onCancel }) {
         <Button
           variant="secondary"
           label={t('common.cancel')}
-          isDisabled={isSaving}
+          isDisabled={isBusy}
           onPress={onCancel}
         />
         <Button
           label={t(isReplacing ? 'import.replace' : 'common.save')}
-          isBusy={isSaving}
-          onPress={save}
+          isBusy={isBusy}
+          onPress={handleSubmit(save)}
         />
       </ButtonRow>
     </>
@@ -66,7 +68,7 @@ export default function ImportForm({ preview, onImported, onCancel }) {
   return (
     <Screen title={t('import.preview')} actionBar={actionBar}>
       {shortfall && <ProcessShortfallBanner shortfall={shortfall} gauge={payload.batch.gauge} />}
-      {payload.batch.method === null && <Banner tone="warning" message={t('pastBatch.safety')} />}
+      {payload.batch.method === null && <UnknownProcessBanner />}
       {isDuplicate && (
         <>
           <Banner tone="warning" icon="copy-outline" title={t('import.duplicate')} />

@@ -13,7 +13,7 @@ import useSaveAction from '../hooks/useSaveAction';
 import useServiceContext from '../hooks/useServiceContext';
 import { previewBatchFile, previewBatchText } from '../services/importPreview';
 
-export default function ImportScreen({ navigation }) {
+export default function ImportScreen() {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const serviceContext = useServiceContext();
@@ -41,15 +41,7 @@ export default function ImportScreen({ navigation }) {
     return previewBatchText(serviceContext, { text });
   }
 
-  if (preview) {
-    return (
-      <ImportForm
-        preview={preview}
-        onImported={(batchId) => navigation.replace('BatchDetail', { batchId })}
-        onCancel={() => setState({})}
-      />
-    );
-  }
+  if (preview) return <ImportForm preview={preview} onCancel={() => setState({})} />;
 
   const actionBar = (
     <>

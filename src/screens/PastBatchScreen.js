@@ -1,10 +1,9 @@
 import { StackActions } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Banner from '../components/Banner';
 import Button from '../components/Button';
+import UnknownProcessBanner from '../components/journal/UnknownProcessBanner';
 import NumberStepper from '../components/NumberStepper';
-import RichText from '../components/RichText';
 import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import UnsavedChangesDialog from '../components/UnsavedChangesDialog';
@@ -15,7 +14,7 @@ import DateField from '../forms/DateField';
 import FormField from '../forms/FormField';
 import FormTextField from '../forms/FormTextField';
 import JarSizeField from '../forms/JarSizeField';
-import RecipePicker from '../forms/RecipePicker';
+import OptionalRecipePicker from '../forms/OptionalRecipePicker';
 import useClockValue from '../hooks/useClockValue';
 import useNavigateAfterSave from '../hooks/useNavigateAfterSave';
 import useSaveAction from '../hooks/useSaveAction';
@@ -44,7 +43,8 @@ export default function PastBatchScreen() {
     const name = getValues('name').trim();
     const hasTypedName = name !== '' && name !== getRecipeName(getValues('recipeId'));
     setValue('recipeId', recipeId, { shouldDirty: true });
-    if (!hasTypedName) setValue('name', getRecipeName(recipeId), { shouldValidate: true });
+    if (!hasTypedName)
+      setValue('name', getRecipeName(recipeId), { shouldValidate: recipeId !== null });
   }
 
   const dateRules = {
@@ -65,7 +65,7 @@ export default function PastBatchScreen() {
   return (
     <Screen title={t('journal.addPastBatch')} actionBar={actionBar}>
       <FormField
-        component={RecipePicker}
+        component={OptionalRecipePicker}
         control={control}
         name="recipeId"
         onChange={handleRecipeChange}
@@ -102,9 +102,7 @@ export default function PastBatchScreen() {
         min={MIN_JAR_COUNT}
         max={MAX_JAR_COUNT}
       />
-      <Banner tone="warning">
-        <RichText i18nKey="pastBatch.safety" variant="label" color="warningText" />
-      </Banner>
+      <UnknownProcessBanner />
       <UnsavedChangesDialog hasUnsavedChanges={formState.isDirty && !isLeaving} />
     </Screen>
   );

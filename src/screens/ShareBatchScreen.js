@@ -35,7 +35,7 @@ export default function ShareBatchScreen({ route }) {
     </>
   );
 
-  const renderRecord = ({ batch, qrCode }) => (
+  const renderRecord = ({ batch, hasPhotos, qrCode }) => (
     <Screen title={t('batch.share')} actionBar={actionBar}>
       <Card>
         <JarSummary
@@ -49,9 +49,8 @@ export default function ShareBatchScreen({ route }) {
         <>
           <QrCodeImage text={qrCode.text} label={t('share.qrCode', { name: batch.name })} />
           <AppText isCentered>{t('share.instructions', { action: t('journal.import') })}</AppText>
-          <Banner
-            message={t(qrCode.areNotesShortened ? 'share.notesShortened' : 'share.noPhotos')}
-          />
+          {qrCode.areNotesShortened && <Banner message={t('share.notesShortened')} />}
+          {hasPhotos && !qrCode.areNotesShortened && <Banner message={t('share.noPhotos')} />}
         </>
       ) : (
         <Banner tone="warning" message={t('share.tooLarge')} />

@@ -16,10 +16,11 @@ function loadBatchRecords({ database }, batchId) {
   });
 }
 
-/** Resolves with `{ batch, qrCode }`, where `qrCode` is the result of createBatchQrText. */
+/** Resolves with `{ batch, hasPhotos, qrCode }`. `qrCode` is the result of createBatchQrText. */
 export async function loadBatchQrCode(serviceContext, { batchId }) {
-  const { batch, sealResults } = await loadBatchRecords(serviceContext, batchId);
-  return { batch, qrCode: createBatchQrText(createBatchPayload({ batch, sealResults })) };
+  const { batch, sealResults, photos } = await loadBatchRecords(serviceContext, batchId);
+  const qrCode = createBatchQrText(createBatchPayload({ batch, sealResults }));
+  return { batch, hasPhotos: photos.length > 0, qrCode };
 }
 
 /** Opens the share sheet for the batch's file. A photo whose file is missing is left out. */

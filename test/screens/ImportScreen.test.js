@@ -119,6 +119,15 @@ describe('ImportScreen preview', () => {
     expect(await listBatches()).toEqual([]);
   });
 
+  test('ignores a location that is too long once the offer is unticked', async () => {
+    await renderImport();
+    await scanPayload({ seals: '1111111' });
+    await typeText('Location', 'a'.repeat(41));
+    await press(ADD_TO_PANTRY, 'checkbox');
+    await confirmImport();
+    expect(await listBatches()).toHaveLength(1);
+  });
+
   test('adds no pantry item when the offer is unticked', async () => {
     await renderImport();
     await scanPayload({ seals: '1111111' });
@@ -138,7 +147,7 @@ describe('ImportScreen preview', () => {
     [{ processMinutes: 15 }, /shorter than the tested 20 min/],
     [{ altitudeFt: 2500 }, /lower than the tested 12 psi \(Dial gauge\)/],
     [{ method: 'waterBath', psi: null }, /needs a pressure canner/],
-    [{ method: null, processMinutes: null, psi: null }, /does not prove the food is safe/],
+    [{ method: null, processMinutes: null, psi: null }, /Discard low-acid food that/],
     [{ recipeId: 'pesto' }, /no tested process to compare/],
   ])('warns about green beans with %j', async (batch, expectedWarning) => {
     await renderImport();

@@ -67,6 +67,13 @@ test('the date picker closes after a choice on Android only', async () => {
   expect(platform.datePicker.getProps() === null).toBe(Platform.OS === 'android');
 });
 
+test("cancelling Android's date dialog chooses no date, while an inline picker keeps today", async () => {
+  await press(/^Date canned/);
+  await runAndFlush(platform.datePicker.dismiss);
+  const expectedText = Platform.OS === 'android' ? 'Choose a date' : 'August 14, 2027';
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('choosing a food fills in the name', async () => {
   await chooseApplesauce();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Applesauce');
@@ -76,6 +83,21 @@ test('choosing a food keeps a typed name', async () => {
   await typeText('Name', 'Windfall sauce');
   await chooseApplesauce();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Windfall sauce');
+});
+
+test('clearing the food clears the name that it filled in', async () => {
+  await chooseApplesauce();
+  await press('Delete: Applesauce');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+test('stores no recipe after the food is cleared', async () => {
+  await fillForm();
+  await chooseApplesauce();
+  await press('Delete: Applesauce');
+  await press(SAVE_LABEL);
+  const { batches } = await withServiceContext(platform, loadJournalPage);
+  expect(batches).toMatchObject([{ name: "Gran's chutney", recipeId: null }]);
 });
 
 test('a failed write keeps the form', async () => {

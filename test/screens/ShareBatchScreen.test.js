@@ -1,18 +1,26 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { insertBatches } from '../support/insertRecords';
+import { buildBatch } from '../support/records';
 import { press, renderApp } from '../support/renderApp';
+import { buildBase64Photo, storeBatchRecords } from '../support/sharedBatches';
 
-function renderShareBatch(batch = {}) {
+function renderShareBatch({ photos, ...batch } = {}) {
   return renderApp({
-    seed: (serviceContext) => insertBatches(serviceContext, [batch]),
+    seed: (serviceContext) =>
+      storeBatchRecords(serviceContext, { batch: buildBatch(batch), photos }),
     route: ['ShareBatch', { batchId: 'batch-1' }],
   });
 }
 
 describe('ShareBatchScreen', () => {
   test('says that the code has no photos', async () => {
-    await renderShareBatch();
+    await renderShareBatch({ photos: [buildBase64Photo('jars')] });
     expect(await screen.findByText(/The code has no photos/)).toBeOnTheScreen();
+  });
+
+  test('does not mention photos for a batch without any', async () => {
+    await renderShareBatch();
+    await screen.findByRole('img', { name: 'QR code for Green Beans' });
+    expect(screen.queryByText(/photos/)).toBeNull();
   });
 
   test('says when the code has shortened notes', async () => {
