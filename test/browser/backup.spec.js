@@ -56,7 +56,7 @@ test('batches, photos and pantry items return after the app data is deleted', as
   expect(await readPhotoFiles(page)).toEqual(expectedPhotos);
 });
 
-test('the database error screen has no axe violations', async ({ page }) => {
+test('a backup replaces a database that a newer version wrote', async ({ page }) => {
   await openApp(page);
   await page.evaluate(async () => {
     const connection = await window.jarfulDev.platform.sqlite.openDatabase('jarful.db');
@@ -65,6 +65,10 @@ test('the database error screen has no axe violations', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('Nothing has been deleted')).toBeVisible();
   await expectNoAxeViolationsInBothThemes(page);
+
+  await getButton(page, 'Restore a backup').click();
+  await restoreBackup(page, require.resolve('../fixtures/backup-v1.zip'));
+  await expect(getButton(page, /^Journal/)).toContainText('12 batches');
 });
 
 test('Backup and Restore have no axe violations', async ({ page }) => {

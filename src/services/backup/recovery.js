@@ -34,8 +34,8 @@ async function stageBackup(platform, restoreOptions) {
  * complete, and it and its photos stay on the phone.
  */
 export async function recoverFromBackup({ platform }, { backup, onProgress }) {
-  const { sqlite, ids } = platform;
-  const retainedName = `jarful-unreadable-${ids.createUuid()}.db`;
+  const { sqlite, clock } = platform;
+  const retainedName = `jarful-unreadable-${clock.getNowMs()}.db`;
   await retainPhotoFiles(platform, retainedName);
   await stageBackup(platform, { backup, onProgress });
 
