@@ -15,6 +15,7 @@ const NEGATIVE_NUMBER = /^[-−–]\s*\d/;
 // U+066B is the Arabic decimal separator.
 const DECIMAL_NUMBER = /^[\d,.'’\s]*([,.]\d{1,2}|\u066b\d+)$/;
 const DIGITS_AND_SEPARATORS = /^\d[\d,.'’\s]*$/;
+const UNIT_SUFFIXES = { ft: /(ft|feet|foot)\.?$/i, m: /(m|meters?|metres?)\.?$/i };
 
 function getSyntaxErrorCode(text) {
   if (text === '') return 'empty';
@@ -35,18 +36,28 @@ export function convertFeetToMeters(altitudeFt) {
   return Math.round(altitudeFt / FEET_PER_METER);
 }
 
+/** Splits "600 m" into `{ amountText: '600', suffixUnit: 'm' }`. Without a unit, `suffixUnit` is null. */
+export function splitUnitSuffix(text) {
+  const trimmedText = text.replace(DIRECTION_MARKS, '').trim();
+  for (const suffixUnit of ALTITUDE_UNITS) {
+    const suffixIndex = trimmedText.search(UNIT_SUFFIXES[suffixUnit]);
+    if (suffixIndex > 0)
+      return { amountText: trimmedText.slice(0, suffixIndex).trim(), suffixUnit };
+  }
+  return { amountText: trimmedText, suffixUnit: null };
+}
+
 /**
- * Parses `text` as a whole number of `unit` ('ft' or 'm'). Returns `{ altitudeFt }`, or
- * `{ errorCode }`: empty, negative, fraction, grouping, notNumber or altitudeOutOfRange.
+ * Parses `text` as a whole number of `unit` ('ft' or 'm'), or of the unit that ends `text`. Returns
+ * `{ altitudeFt }`, or `{ errorCode }`: empty, negative, fraction, grouping, notNumber or
+ * altitudeOutOfRange.
  */
 export function parseAltitude(text, unit) {
-  const normalizedText = normalizeDigits(text)
-    .replace(DIRECTION_MARKS, '')
-    .replace(COMMA_VARIANTS, ',')
-    .trim();
+  const { amountText, suffixUnit } = splitUnitSuffix(text);
+  const normalizedText = normalizeDigits(amountText).replace(COMMA_VARIANTS, ',');
   if (!WHOLE_NUMBER.test(normalizedText)) return { errorCode: getSyntaxErrorCode(normalizedText) };
 
   const amount = Number(normalizedText.replace(/\D/g, ''));
-  const altitudeFt = unit === 'm' ? convertMetersToFeet(amount) : amount;
+  const altitudeFt = (suffixUnit ?? unit) === 'm' ? convertMetersToFeet(amount) : amount;
   return altitudeFt > MAX_ALTITUDE_FT ? { errorCode: 'altitudeOutOfRange' } : { altitudeFt };
 }

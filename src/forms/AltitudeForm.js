@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
-import { parseAltitude } from '../domain/altitude';
+import { parseAltitude, splitUnitSuffix } from '../domain/altitude';
 import useAltitudeDetection from '../hooks/useAltitudeDetection';
 import useAltitudeInput from '../hooks/useAltitudeInput';
 import useFormatters from '../hooks/useFormatters';
@@ -28,29 +28,30 @@ export default function AltitudeForm({ initialValue, hasLargeDetectButton = fals
   const { detectAltitude, cancelDetection, isDetecting } = useAltitudeDetection();
   const [gpsResult, setGpsResult] = useState(null);
   const [isUnitQuestionVisible, setIsUnitQuestionVisible] = useState(false);
+  const { amountText } = splitUnitSuffix(text);
 
   function handleTextChange(newText) {
     cancelDetection();
     setGpsResult(null);
-    setTypedText(newText, value.unit);
+    setTypedText(newText, splitUnitSuffix(newText).suffixUnit ?? value.unit);
   }
 
   function handleUnitChange(unit) {
     if (unit === value.unit) return;
     if (!isTyped) {
       setExactValue({ ...value, unit });
-    } else if (unit === 'ft' && parseAltitude(text, 'ft').altitudeFt > 0) {
+    } else if (unit === 'ft' && parseAltitude(amountText, 'ft').altitudeFt > 0) {
       // Reading typed meters as feet lowers the altitude, so it needs the user's answer.
       Keyboard.dismiss();
       setIsUnitQuestionVisible(true);
     } else {
-      setTypedText(text, unit);
+      setTypedText(amountText, unit);
     }
   }
 
   function handleUnitAnswer(typedUnit) {
     setIsUnitQuestionVisible(false);
-    if (typedUnit === 'ft') setTypedText(text, 'ft');
+    if (typedUnit === 'ft') setTypedText(amountText, 'ft');
     else setExactValue({ ...value, unit: 'ft' });
   }
 
@@ -59,6 +60,8 @@ export default function AltitudeForm({ initialValue, hasLargeDetectButton = fals
     setGpsResult(null);
     const result = await detectAltitude();
     if (!result) return;
+    // Another field may have taken the focus during the detection.
+    Keyboard.dismiss();
     if (result.errorCode === 'altitudeOutOfRange') {
       // The earlier value is too low for this location, so it must not stay in use.
       setExactValue({ errorCode: result.errorCode, unit: value.unit });
@@ -111,7 +114,7 @@ export default function AltitudeForm({ initialValue, hasLargeDetectButton = fals
       )}
       <UnitQuestionDialog
         isVisible={isUnitQuestionVisible}
-        amountText={text.trim()}
+        amountText={amountText}
         onAnswer={handleUnitAnswer}
         onClose={() => setIsUnitQuestionVisible(false)}
       />

@@ -48,7 +48,12 @@ describe('feet', () => {
     ['5,', 'grouping'],
     ['0.500', 'grouping'],
     ['5,280.000', 'grouping'],
-    ['5280 m', 'notNumber'],
+    ['m', 'notNumber'],
+    ['2 km', 'notNumber'],
+    ['1 mi', 'notNumber'],
+    ['600 m ft', 'notNumber'],
+    ['-20 m', 'negative'],
+    ['5280 m', 'altitudeOutOfRange'],
     ['5k', 'notNumber'],
     ['1e3', 'notNumber'],
     ['0x10', 'notNumber'],
@@ -69,6 +74,16 @@ describe('feet', () => {
 
     fc.assert(property, { seed: 539, numRuns: 1000 });
   });
+});
+
+test.each([
+  ['600 m', 'm', 1969],
+  ['600m', 'ft', 1969],
+  ['600 Metres ', 'ft', 1969],
+  ['5,280 ft.', 'ft', 5280],
+  ['5280 feet', 'm', 5280],
+])('reads %p in its own unit when the field is in %s', (text, unit, altitudeFt) => {
+  expect(parseAltitude(text, unit)).toEqual({ altitudeFt });
 });
 
 describe('meters', () => {

@@ -34,6 +34,23 @@ describe('typing', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
+  test('stores "600 m", typed while Feet is selected, as 1,969 ft', async () => {
+    const { platform } = await renderForm({ unit: 'ft' });
+
+    await typeText('Altitude', '600 m');
+
+    expect(await saveForm(platform)).toMatchObject({ altitudeFt: 1969, unit: 'm' });
+  });
+
+  test('keeps a typed unit selected after its letters are deleted', async () => {
+    await renderForm({ unit: 'ft' });
+
+    await typeText('Altitude', '600 m');
+    await typeText('Altitude', '600');
+
+    expect(screen.getByText('600 m = 1,969 ft')).toBeOnTheScreen();
+  });
+
   test('replaces a detected altitude with a manual one', async () => {
     const { platform } = await renderForm({ altitudeSource: 'gps' });
 
@@ -80,6 +97,15 @@ describe('switching the unit', () => {
     await press(answer);
 
     expect(await saveForm(platform)).toMatchObject({ altitudeFt, unit: 'ft' });
+  });
+
+  test('replaces a typed unit', async () => {
+    await renderForm();
+
+    await typeText('Altitude', '600 ft');
+    await press('Meters', 'radio');
+
+    expect(screen.getByText('600 m = 1,969 ft')).toBeOnTheScreen();
   });
 
   test('still refuses 3,600 m after a switch to feet', async () => {
