@@ -6,7 +6,10 @@ function createPhoneProject(platformName) {
     preset: `jest-expo/${platformName}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setupIntl.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupConsole.js',
+      '<rootDir>/test/support/setupReactNative.js',
+    ],
     testMatch: ['<rootDir>/test/**/*.test.js'],
     testPathIgnorePatterns: [`<rootDir>/test/(${UNIT_DIRECTORIES})/`],
   };

@@ -11,6 +11,7 @@ test('ignores a second call in the same frame', async () => {
 });
 
 test('reports a failure until a later call succeeds', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const action = jest.fn().mockRejectedValueOnce(new Error('disk is full'));
   const { result } = renderHook(() => useSaveAction(action));
 

@@ -86,7 +86,6 @@ test('is not shown on the next start', async () => {
 });
 
 test('reports a failed save and keeps the altitude', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { platform } = await renderOnboardingAltitude();
   platform.sqlite.setShouldFailWrites(true);
 

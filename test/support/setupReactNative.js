@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -7,6 +8,9 @@ jest.mock(
 );
 
 setUpTests();
+
+// React Native's Jest preset has a fontScale of 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // The first render of a screen transforms its modules, which is slow with a cold cache.
 configure({ asyncUtilTimeout: 15_000 });
