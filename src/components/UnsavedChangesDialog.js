@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ConfirmDialog from './ConfirmDialog';
 
 /** Asks before the screen is removed while `hasUnsavedChanges` is true. */
@@ -8,7 +9,11 @@ export default function UnsavedChangesDialog({ hasUnsavedChanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    // The keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   function handleLeavePress() {
     setBlockedAction(null);

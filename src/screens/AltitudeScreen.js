@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -8,6 +9,7 @@ import UnsavedChangesDialog from '../components/UnsavedChangesDialog';
 import AltitudeForm from '../forms/AltitudeForm';
 import DialErrorField from '../forms/DialErrorField';
 import GaugeField from '../forms/GaugeField';
+import useNavigateAfterSave from '../hooks/useNavigateAfterSave';
 import useSaveAction from '../hooks/useSaveAction';
 import useSettings from '../hooks/useSettings';
 
@@ -17,20 +19,15 @@ export default function AltitudeScreen({ navigation }) {
   const [altitudeChanges, setAltitudeChanges] = useState({});
   const [gauge, setGauge] = useState(settings.gauge);
   const [dialErrorPsi, setDialErrorPsi] = useState(settings.dialErrorPsi);
-  const [isSaved, setIsSaved] = useState(false);
+  const { isLeaving, dispatchAfterRender } = useNavigateAfterSave();
 
   const changes = { ...altitudeChanges, gauge, dialErrorPsi };
   const hasChanges = Object.entries(changes).some(([key, value]) => value !== settings[key]);
 
   const { save, isSaving, hasSaveFailed } = useSaveAction(async () => {
     await updateSettings({ ...changes, needsAltitudeConfirmation: false });
-    setIsSaved(true);
+    dispatchAfterRender(CommonActions.goBack());
   });
-
-  // Leaves after the render in which UnsavedChangesDialog stops blocking navigation.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return (
     <Screen
@@ -51,7 +48,7 @@ export default function AltitudeScreen({ navigation }) {
       <AltitudeForm initialValue={settings} onChange={setAltitudeChanges} />
       <GaugeField value={gauge} onChange={setGauge} />
       {gauge === 'dial' && <DialErrorField value={dialErrorPsi} onChange={setDialErrorPsi} />}
-      <UnsavedChangesDialog hasUnsavedChanges={hasChanges && !isSaved} />
+      <UnsavedChangesDialog hasUnsavedChanges={hasChanges && !isLeaving} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { loadSettings } from '../../src/services/settings';
 import { createFakeLocation } from '../fakes/location';
 import { createFakePlatform } from '../fakes/platform';
@@ -106,6 +107,16 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText('Type your altitude instead.')).toBeOnTheScreen();
+});
+
+test('confirms a fix above an open dialog without a second Modal on iOS', async () => {
+  const deliverFix = await startPendingDetection(await renderForm());
+  await press('My canner has both');
+
+  await deliverFix();
+
+  expect(screen.getByText(CONFIRM_TITLE)).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
 });
 
 test('times out at 15 seconds and no earlier', async () => {

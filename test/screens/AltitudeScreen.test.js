@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { loadSettings } from '../../src/services/settings';
 import { getRouteName, press, renderApp, typeText, withServiceContext } from '../support/renderApp';
 
@@ -62,6 +63,16 @@ test('asks before it discards a change', async () => {
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
+test('closes the keyboard before it asks about a change', async () => {
+  await renderScreen();
+  await typeText('Altitude', '2500');
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await press('Back');
+
+  expect(dismissSpy).toHaveBeenCalled();
+});
+
 test('goes back without a question when nothing changed', async () => {
   await renderScreen();
 
@@ -71,7 +82,6 @@ test('goes back without a question when nothing changed', async () => {
 });
 
 test('reports a failed save and keeps the form', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { platform } = await renderScreen();
   platform.sqlite.setShouldFailWrites(true);
 

@@ -12,6 +12,8 @@ export default function GpsConfirmDialog({ gpsResult, unit, onConfirm, onCancel 
 
   return (
     <ConfirmDialog
+      // A fix takes seconds, in which the user can open a picker or another dialog.
+      isTopmost
       title={t('altitude.confirm.title')}
       confirmLabel={t('altitude.confirm.accept')}
       cancelLabel={t('altitude.confirm.reject')}
