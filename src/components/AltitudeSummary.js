@@ -7,6 +7,8 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 const MOUNTAIN_PATH = 'M2.5 20L9 4.5L13 12L16.5 8.5L21.5 20Z';
+// The header does not scroll, so larger text would leave no room for the screen's content.
+const MAX_FONT_SCALE = 1.5;
 
 /** The header button that shows the altitude and gauge on which every answer depends. */
 export default function AltitudeSummary({ altitudeFt, gauge, onPress }) {
@@ -27,16 +29,21 @@ export default function AltitudeSummary({ altitudeFt, gauge, onPress }) {
         />
       </Svg>
       <View style={styles.summary}>
-        <AppText variant="bodyStrong" color="onHeader">
+        <AppText variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatAltitude(altitudeFt)}
         </AppText>
         {gauge && (
-          <AppText variant="detail" color="onHeader" style={styles.gauge}>
+          <AppText
+            variant="detail"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.gauge}
+          >
             {t(`common.gauge.${gauge}`)}
           </AppText>
         )}
       </View>
-      <AppText variant="detailStrong" color="onHeader">
+      <AppText variant="detailStrong" color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t('common.change')}
       </AppText>
     </Touchable>

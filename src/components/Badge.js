@@ -4,7 +4,6 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 const TONE_COLORS = {
-  primary: { fill: 'primary', content: 'onPrimary' },
   info: { fill: 'infoText', content: 'onPrimary' },
   success: { fill: 'success', content: 'onFill' },
   warning: { fill: 'warning', content: 'onFill' },

@@ -1,17 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import AppText from './AppText';
+import Figure from './Figure';
+import QuantityFigure from './QuantityFigure';
 
-/** Large values above their labels. `figures` is `[{ label, value }]`. */
-export default function FigureRow({ figures }) {
+/** Figures side by side, wrapped as needed. Each is `{ label, quantity }` or `{ label, value }`. */
+export default function FigureRow({ figures, variant = 'headline' }) {
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value }) => (
-        <View key={label} accessible style={styles.figure}>
-          <AppText variant="headline">{value}</AppText>
-          <AppText variant="detail" color="secondaryText">
-            {label}
-          </AppText>
+      {figures.map(({ label, quantity, value }) => (
+        <View key={label} style={styles.figure}>
+          {quantity ? (
+            <QuantityFigure variant={variant} quantity={quantity} caption={label} />
+          ) : (
+            <Figure variant={variant} caption={label}>
+              {value}
+            </Figure>
+          )}
         </View>
       ))}
     </View>

@@ -6,6 +6,9 @@ import AppText from './AppText';
 import Field from './Field';
 import IconButton from './IconButton';
 
+// Larger text would break inside a word between the two buttons.
+const MAX_FONT_SCALE = 1.5;
+
 /** An integer from `min` to `max`. `valueText` replaces the bare number, as in "12 months". */
 export default function NumberStepper({
   label,
@@ -20,6 +23,7 @@ export default function NumberStepper({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
+  const text = valueText ?? formatNumber(value);
   const buttonStyle = [styles.button, { backgroundColor: colors.card }];
 
   return (
@@ -28,16 +32,23 @@ export default function NumberStepper({
         <IconButton
           icon="remove"
           label={t('common.decrease', { label })}
+          accessibilityValue={{ text }}
           isDisabled={value <= min}
           style={buttonStyle}
           onPress={() => onChange(value - 1)}
         />
-        <AppText aria-live="polite" variant="cardTitle" isCentered style={styles.value}>
-          {valueText ?? formatNumber(value)}
+        <AppText
+          variant="cardTitle"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isCentered
+          style={styles.value}
+        >
+          {text}
         </AppText>
         <IconButton
           icon="add"
           label={t('common.increase', { label })}
+          accessibilityValue={{ text }}
           isDisabled={value >= max}
           style={buttonStyle}
           onPress={() => onChange(value + 1)}

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import useFormatters from '../hooks/useFormatters';
 import AppText from './AppText';
+import Figure from './Figure';
 
-/** A whole-number quantity in large type, with its unit in small type and a caption below. */
+/** The Figure of a whole-number quantity, with its unit in small type. */
 export default function QuantityFigure({ quantity, caption, variant = 'result', style }) {
   const { formatNumber, formatQuantity, formatQuantityParts } = useFormatters();
   const { text, metricText } = formatQuantityParts(quantity);
@@ -11,31 +12,26 @@ export default function QuantityFigure({ quantity, caption, variant = 'result', 
   const [prefix, suffix] = text.split(numberText);
 
   return (
-    <View
-      accessible
+    <Figure
       role="group"
       aria-label={`${caption}: ${formatQuantity(quantity)}`}
-      style={[styles.figure, style]}
+      variant={variant}
+      metricText={metricText}
+      caption={caption}
+      style={style}
     >
-      <AppText variant={variant}>
-        <AppText variant="bodyStrong" style={styles.unit}>
-          {prefix}
-        </AppText>
-        {numberText}
-        <AppText variant="bodyStrong" style={styles.unit}>
-          {suffix}
-        </AppText>
+      <AppText variant="bodyStrong" style={styles.unit}>
+        {prefix}
       </AppText>
-      {metricText && <AppText variant="detailStrong">{metricText}</AppText>}
-      <AppText variant="detail" color="secondaryText">
-        {caption}
+      {numberText}
+      <AppText variant="bodyStrong" style={styles.unit}>
+        {suffix}
       </AppText>
-    </View>
+    </Figure>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { flexShrink: 1 },
   // A nested line height would replace the number's on Android and clip it.
   unit: { lineHeight: undefined },
 });

@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import AppText from './AppText';
 import Card from './Card';
 import IconTile from './IconTile';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
-
 export default function QuickLink({ icon, title, detail, onPress }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale >= SINGLE_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <Card
       aria-label={title}

@@ -5,19 +5,17 @@ import GaugeArtwork from '../components/artwork/GaugeArtwork';
 import Button from '../components/Button';
 import Dialog from '../components/Dialog';
 import Field from '../components/Field';
+import IconButton from '../components/IconButton';
 import RadioRow from '../components/RadioRow';
+import SegmentedControl from '../components/SegmentedControl';
 import { GAUGES } from '../domain/gauges';
 import { spacing } from '../theme';
 
-/** `value` is null until the user chooses: either gauge under-processes on the other canner. */
-export default function GaugeField({ value, onChange, ...fieldProps }) {
+function GaugeRows({ value, onChange, onHelpPress }) {
   const { t } = useTranslation();
-  const [isHelpVisible, setIsHelpVisible] = useState(false);
-  const closeHelp = () => setIsHelpVisible(false);
-
   return (
-    <Field label={t('common.gauge.label')} {...fieldProps}>
-      <View role="radiogroup" aria-label={t('common.gauge.label')} style={styles.options}>
+    <>
+      <View role="radiogroup" aria-label={t('common.gauge.label')} style={styles.rows}>
         {GAUGES.map((gauge) => (
           <RadioRow
             key={gauge}
@@ -36,8 +34,46 @@ export default function GaugeField({ value, onChange, ...fieldProps }) {
         icon="help-circle-outline"
         label={t('common.gauge.bothQuestion')}
         isCompact
-        onPress={() => setIsHelpVisible(true)}
+        onPress={onHelpPress}
       />
+    </>
+  );
+}
+
+function GaugeSegments({ value, onChange, onHelpPress }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.segmentRow}>
+      <SegmentedControl
+        label={t('common.gauge.label')}
+        isLabelHidden
+        options={GAUGES.map((gauge) => ({ value: gauge, label: t(`common.gauge.${gauge}`) }))}
+        value={value}
+        style={styles.segments}
+        onChange={onChange}
+      />
+      <IconButton
+        icon="help-circle-outline"
+        label={t('common.gauge.bothQuestion')}
+        onPress={onHelpPress}
+      />
+    </View>
+  );
+}
+
+/**
+ * `value` is null until the user chooses: either gauge under-processes on the other canner.
+ * `isCompact` omits the pictures, for a screen that already shows them.
+ */
+export default function GaugeField({ isCompact = false, value, onChange, ...fieldProps }) {
+  const { t } = useTranslation();
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const closeHelp = () => setIsHelpVisible(false);
+  const Options = isCompact ? GaugeSegments : GaugeRows;
+
+  return (
+    <Field label={t('common.gauge.label')} {...fieldProps}>
+      <Options value={value} onChange={onChange} onHelpPress={() => setIsHelpVisible(true)} />
       <Dialog
         isVisible={isHelpVisible}
         title={t('common.gauge.bothQuestion')}
@@ -50,5 +86,7 @@ export default function GaugeField({ value, onChange, ...fieldProps }) {
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.small },
+  rows: { gap: spacing.small },
+  segmentRow: { flexDirection: 'row', alignItems: 'center' },
+  segments: { flex: 1 },
 });

@@ -17,10 +17,10 @@ import useSettings from '../hooks/useSettings';
 /** The last pack (raw) and the last jar size have the longest time, so they are the defaults. */
 const keepOrSelectLast = (options, value) => (options.includes(value) ? value : options.at(-1));
 
-export default function CalculatorScreen({ route }) {
+export default function CalculatorScreen() {
   const { t } = useTranslation();
   const { settings } = useSettings();
-  const [recipeId, setRecipeId] = useState(route.params?.recipeId);
+  const [recipeId, setRecipeId] = useState(null);
   const [selectedPack, setSelectedPack] = useState(null);
   const [selectedJarSize, setSelectedJarSize] = useState(null);
   const [gauge, setGauge] = useState(settings.gauge);
@@ -46,9 +46,11 @@ export default function CalculatorScreen({ route }) {
         <AltitudeForm initialValue={settings} onChange={setAltitude} />
         {recipe && (
           <>
+            {getMethod(recipe) === 'pressure' && (
+              <GaugeField isCompact value={gauge} onChange={setGauge} />
+            )}
             <JarSizeField testedSizes={jarSizes} value={jarSize} onChange={setSelectedJarSize} />
             <PackField recipe={recipe} value={pack} onChange={setSelectedPack} />
-            {getMethod(recipe) === 'pressure' && <GaugeField value={gauge} onChange={setGauge} />}
           </>
         )}
       </Screen>

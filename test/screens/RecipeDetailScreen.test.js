@@ -41,7 +41,7 @@ test('gives no target pressure for a dial that must be replaced', async () => {
   await openRecipe('green-beans', { dialErrorPsi: 3 });
 
   expect(screen.getByText(/Replace the gauge/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^Dial gauge: /)).toBeNull();
+  expect(screen.queryByRole('group', { name: /^Dial gauge: / })).toBeNull();
 });
 
 test("marks the user's bracket in the full table", async () => {

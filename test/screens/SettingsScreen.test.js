@@ -26,8 +26,17 @@ test.each([
   expect(settings).toEqual({ ...initialSettings, ...expectedChange });
 });
 
+test('gives a screen reader the new shelf life on the pressed button', async () => {
+  await renderScreen();
+
+  await press('Increase: Shelf life');
+
+  expect(screen.getByRole('button', { name: 'Increase: Shelf life' })).toHaveAccessibilityValue({
+    text: /^13\smonths$/,
+  });
+});
+
 test('reports a failed save', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { platform } = await renderScreen();
   platform.sqlite.setShouldFailWrites(true);
 

@@ -5,8 +5,10 @@ import useAnnouncement from '../../hooks/useAnnouncement';
 import useFormatters from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
+import Badge from '../Badge';
 import Banner from '../Banner';
 import Card from '../Card';
+import FigureRow from '../FigureRow';
 import { METHOD_TONES } from '../MethodBadge';
 import QuantityFigure from '../QuantityFigure';
 import DialNotes from '../recipe/DialNotes';
@@ -15,22 +17,15 @@ import PressureAnswer from '../recipe/PressureAnswer';
 import RecipeBadges from '../recipe/RecipeBadges';
 import BracketChart from './BracketChart';
 
-function MinutesFigure({ minutes, style }) {
-  const { t } = useTranslation();
-  return (
-    <QuantityFigure
-      quantity={{ amount: minutes, unit: 'min' }}
-      caption={t('common.processingTime')}
-      style={style}
-    />
-  );
-}
-
 function Schedule({ lookup, schedule, unit }) {
   const { t } = useTranslation();
   const { formatAltitude, formatAltitudeRange, formatMinutes, formatPressure } = useFormatters();
   const { method, processMinutes, psi, bracket } = schedule;
   const gaugeName = psi && t(`common.gauge.${lookup.gauge}`);
+  const figures = [
+    { label: t('common.processingTime'), quantity: { amount: processMinutes, unit: 'min' } },
+    psi && { label: gaugeName, quantity: { amount: psi, unit: 'psi' } },
+  ];
   const spokenParts = [
     t(`common.method.${method}`),
     formatMinutes(processMinutes),
@@ -41,16 +36,7 @@ function Schedule({ lookup, schedule, unit }) {
 
   return (
     <>
-      <View style={styles.figures}>
-        <MinutesFigure minutes={processMinutes} style={styles.figure} />
-        {psi && (
-          <QuantityFigure
-            quantity={{ amount: psi, unit: 'psi' }}
-            caption={gaugeName}
-            style={styles.figure}
-          />
-        )}
-      </View>
+      <FigureRow variant="result" figures={figures.filter(Boolean)} />
       <BracketChart lookup={lookup} activeBracket={bracket} unit={unit} />
       <AppText variant="detail">
         {t('calculator.bracket', {
@@ -73,7 +59,10 @@ function Result({ lookup, unit }) {
     case 'gaugeRequired':
       return (
         <>
-          <MinutesFigure minutes={getProcessMinutes(lookup)} />
+          <QuantityFigure
+            quantity={{ amount: getProcessMinutes(lookup), unit: 'min' }}
+            caption={t('common.processingTime')}
+          />
           <PressureAnswer lookup={lookup} />
         </>
       );
@@ -93,9 +82,18 @@ function Result({ lookup, unit }) {
 
 /** `lookup` is the argument of `getProcessSchedule`. */
 export default function ResultCard({ lookup, unit }) {
+  const { t } = useTranslation();
   return (
-    <Card stripeColor={METHOD_TONES[getMethod(lookup.recipe)]} style={styles.card}>
-      <RecipeBadges recipe={lookup.recipe} />
+    <Card
+      testID="calculator-result"
+      stripeColor={METHOD_TONES[getMethod(lookup.recipe)]}
+      style={styles.card}
+    >
+      <RecipeBadges recipe={lookup.recipe}>
+        {/* The fields of these two can be off screen. */}
+        <Badge label={t(`common.jarSize.${lookup.jarSize}`)} />
+        <Badge label={t(`common.pack.${lookup.pack}`)} />
+      </RecipeBadges>
       <View style={styles.result}>
         <Result lookup={lookup} unit={unit} />
       </View>
@@ -108,6 +106,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.small },
   // The minimum height keeps the altitude field still while its text is briefly invalid.
   result: { minHeight: 185, justifyContent: 'center', gap: spacing.small },
-  figures: { flexDirection: 'row', gap: spacing.small },
-  figure: { flex: 1 },
 });

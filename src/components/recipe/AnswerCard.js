@@ -7,8 +7,8 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 import JarArtwork from '../artwork/JarArtwork';
 import Card from '../Card';
+import FigureRow from '../FigureRow';
 import { METHOD_TONES } from '../MethodBadge';
-import QuantityFigure from '../QuantityFigure';
 import LowAcidBanner from './LowAcidBanner';
 import { getPackLabelKey } from './packLabel';
 import PressureAnswer from './PressureAnswer';
@@ -36,20 +36,16 @@ export default function AnswerCard({ recipe, altitudeFt, gauge, dialErrorPsi }) 
           <AppText variant="detailStrong" color="primary">
             {t(getPackLabelKey(table))}
           </AppText>
-          <View style={styles.figures}>
-            {table.jarSizes.map((jarSize) => (
-              <QuantityFigure
-                key={jarSize}
-                variant={table.jarSizes.length > 2 ? 'figure' : 'result'}
-                quantity={{
-                  amount: getProcessMinutes({ recipe, pack: table.pack, jarSize, altitudeFt }),
-                  unit: 'min',
-                }}
-                caption={formatJarSize(jarSize)}
-                style={styles.figure}
-              />
-            ))}
-          </View>
+          <FigureRow
+            variant={table.jarSizes.length > 2 ? 'figure' : 'result'}
+            figures={table.jarSizes.map((jarSize) => ({
+              label: formatJarSize(jarSize),
+              quantity: {
+                amount: getProcessMinutes({ recipe, pack: table.pack, jarSize, altitudeFt }),
+                unit: 'min',
+              },
+            }))}
+          />
         </View>
       ))}
       {method === 'pressure' && (
@@ -65,6 +61,4 @@ export default function AnswerCard({ recipe, altitudeFt, gauge, dialErrorPsi }) 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   badges: { flex: 1 },
-  figures: { flexDirection: 'row', gap: spacing.small },
-  figure: { flex: 1 },
 });

@@ -45,7 +45,13 @@ export default function IngredientsCard({ recipe }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gap, paddingTop: spacing.gap, borderTopWidth: 1 },
-  quantity: { flex: 1 },
-  name: { flex: 2.4 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gap,
+    paddingTop: spacing.gap,
+    borderTopWidth: 1,
+  },
+  quantity: { minWidth: '28%', maxWidth: '100%' },
+  name: { flexGrow: 1, flexBasis: '60%' },
 });

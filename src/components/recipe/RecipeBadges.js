@@ -4,12 +4,13 @@ import { getMethod } from '../../domain/processSchedule';
 import Badge from '../Badge';
 import MethodBadge from '../MethodBadge';
 
-export default function RecipeBadges({ recipe }) {
+export default function RecipeBadges({ recipe, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <MethodBadge method={getMethod(recipe)} />
       {recipe.lowAcid && <Badge label={t('common.lowAcid')} tone="dangerOutline" />}
+      {children}
     </View>
   );
 }

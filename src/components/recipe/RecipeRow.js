@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMethod } from '../../domain/processSchedule';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import JarArtwork from '../artwork/JarArtwork';
@@ -12,13 +13,14 @@ import RecipeBadges from './RecipeBadges';
 
 function RecipeRow({ recipe, onSelect }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       stripeColor={METHOD_TONES[getMethod(recipe)]}
       style={styles.row}
       onPress={() => onSelect(recipe.id)}
     >
-      <JarArtwork artwork={recipe.artwork} size={62} />
+      {!isLargeText && <JarArtwork artwork={recipe.artwork} size={62} />}
       <View style={styles.text}>
         <AppText variant="cardTitle">{t(recipe.name)}</AppText>
         <AppText variant="detail" color="secondaryText" style={styles.jarSizes}>
