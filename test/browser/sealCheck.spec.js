@@ -40,6 +40,9 @@ test('an early seal check shows a warning first', async ({ page }) => {
   await expectNoAxeViolationsInBothThemes(page);
 
   await getButton(page, 'Check early').click();
+  await expect(getButton(page, 'Check anyway')).toBeVisible();
+  await expectNoAxeViolationsInBothThemes(page);
+
   await getButton(page, 'Check anyway').click();
   await expect(getButton(page, 'Jar 1: Unmarked')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-export const STEP_IDS = ['jars', 'equipment', 'fill', 'vent', 'process', 'cool', 'finish'];
+const STEP_IDS = ['jars', 'equipment', 'fill', 'vent', 'process', 'cool', 'finish'];
 
 export function getStepId(session) {
   return STEP_IDS[session.stepIndex];

@@ -50,7 +50,7 @@ export function getRemainingSec(session, nowMs) {
  * The two-hour rule: an expired session cannot start, resume or restart a timer. A complete timer
  * never expires, because the user can still confirm that it ran without a break.
  */
-export function isSessionExpired(session, nowMs) {
+function isSessionExpired(session, nowMs) {
   return session.idleSince !== null && nowMs - session.idleSince >= MAX_IDLE_MS;
 }
 

@@ -19,7 +19,7 @@ export default function StepBar({ session }) {
           return <View key={stepId} style={[styles.segment, { backgroundColor }]} />;
         })}
       </View>
-      <AppText variant="label" color="onHeader">
+      <AppText variant="label" color="onHeader" maxFontSizeMultiplier={1.5}>
         {stepLabel}
       </AppText>
     </View>

@@ -7,18 +7,28 @@ import IconTile from '../../components/IconTile';
 import useFormatters from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 
-/** Shows both times with their dates, so that a clock change or a late return is noticed. */
-export default function TimeCompleteCard({ session }) {
+/**
+ * Shows both times with their dates, so that a clock change or a late return is noticed.
+ * `children` precede the times, which keeps them in view with enlarged text.
+ */
+export default function TimeCompleteCard({ session, children }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
     <Card stripeColor="success">
       <View style={styles.titleRow}>
         <IconTile icon="alarm-outline" size={48} />
-        <AppText role="heading" aria-level={2} variant="screenTitle" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="screenTitle"
+          color="successText"
+          style={styles.title}
+        >
           {t('session.timer.complete')}
         </AppText>
       </View>
+      {children}
       <DetailRow
         label={t('session.timer.started')}
         value={formatDateTime(session.timerStartedAt)}

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import CannerArtwork from '../../components/artwork/CannerArtwork';
 import Banner from '../../components/Banner';
 import { getStepId } from '../../domain/session/steps';
 import useSessionAction from '../../hooks/useSessionAction';
 import useTimerValues from '../../hooks/useTimerValues';
-import { spacing } from '../../theme';
 import { getConditionKeys } from './conditionKeys';
 import HeldButtons from './HeldButtons';
 import ScheduleFigures from './ScheduleFigures';
@@ -28,20 +26,15 @@ export default function TimerCompleteStep({ session }) {
 
   return (
     <StepFrame session={session} hasSaveFailed={hasSaveFailed} actions={actions}>
-      <TimeCompleteCard session={session} />
-      <AppText variant="screenTitle" isCentered style={styles.question}>
-        {t(getConditionKeys(session).question, values)}
-      </AppText>
-      <CannerArtwork session={session} />
+      <TimeCompleteCard session={session}>
+        <AppText variant="screenTitle">{t(getConditionKeys(session).question, values)}</AppText>
+      </TimeCompleteCard>
       {getStepId(session) === 'process' ? (
         <ScheduleFigures session={session} />
       ) : (
         <Banner tone="warning" message={t('session.steam.notProcessed')} />
       )}
+      <CannerArtwork session={session} />
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { padding: spacing.small },
-});

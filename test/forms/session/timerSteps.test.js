@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import DelayedButton from '../../../src/forms/session/DelayedButton';
 import { advanceClock, getRouteName, press } from '../../support/renderApp';
 import {
   completeTimer,
@@ -173,18 +174,33 @@ test.each([
   expect(screen.UNSAFE_getByProps({ role: 'list' }).children[0]).toHaveTextContent(expectedOrder);
 });
 
-test('Cool does not say to lift the lid of a pressure canner while its timer runs', async () => {
+test('Cool does not say to take off the lid of a pressure canner while its timer runs', async () => {
   await renderSession(buildRunningSession('cool'));
   expect(screen.getByText('Wait 10 min before opening')).toBeOnTheScreen();
-  expect(screen.queryByText(/^Lift the canner lid/)).toBeNull();
+  expect(screen.queryByText(/^Take off the canner lid/)).toBeNull();
 });
 
 test.each([
-  [GREEN_BEAN_QUARTS, /^Lift the canner lid/],
+  [GREEN_BEAN_QUARTS, /^Take off the canner lid/],
   [APPLESAUCE_PINTS, /^The jars are ready/],
 ])('Cool shows only the last instruction for %j after its timer', async (answers, expectedText) => {
   const { platform } = await renderSession(buildRunningSession('cool', answers));
   await completeTimer(platform, 10);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByText('Turn off the heat')).toBeNull();
+});
+
+describe('the guard against a double tap', () => {
+  const getGuardedLabel = () => screen.UNSAFE_getByType(DelayedButton).props.label;
+
+  test('covers Pause, which replaces the start button', async () => {
+    await renderSession(buildRunningSession('process'));
+    expect(getGuardedLabel()).toBe('Pause');
+  });
+
+  test('covers Continue on Cool, which replaces Stop alarm', async () => {
+    const { platform } = await renderSession(buildRunningSession('cool'));
+    await completeTimer(platform, 10);
+    expect(getGuardedLabel()).toBe('Continue');
+  });
 });
