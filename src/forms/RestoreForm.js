@@ -14,7 +14,7 @@ import useFileSizeFormatter from '../hooks/useFileSizeFormatter';
 import useFormatters from '../hooks/useFormatters';
 import usePlatform from '../hooks/usePlatform';
 import useSaveAction from '../hooks/useSaveAction';
-import { readBackup } from '../services/backup/readBackup';
+import { deletePickedCopy, readBackup } from '../services/backup/readBackup';
 
 /**
  * Picks and previews a backup, then calls `onRestore({ backup, onProgress })` after a confirmation.
@@ -31,7 +31,7 @@ export default function RestoreForm({
   const platform = usePlatform();
   const { formatDate } = useFormatters();
   const formatFileSize = useFileSizeFormatter();
-  const [{ backup, errorCode }, setReadResult] = useState({});
+  const [{ backup, errorCode, isAttempted }, setReadResult] = useState({});
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [progress, setProgress] = useState(null);
   useAnnouncement(backup && t('backup.contents'));
@@ -39,12 +39,14 @@ export default function RestoreForm({
   const selection = useSaveAction(async () => {
     const file = await platform.documentPicker.pickFile();
     if (!file) return;
-    // Releases the previous archive before the next one is loaded.
+    // The previous backup must not be restorable while the next file is being checked.
     setReadResult({});
     setReadResult(await readBackup({ platform }, file));
+    await deletePickedCopy({ platform }, file);
   });
 
   const restoration = useSaveAction(async () => {
+    setReadResult({ backup, isAttempted: true });
     setProgress(null);
     try {
       await onRestore({ backup, onProgress: setProgress });
@@ -64,7 +66,7 @@ export default function RestoreForm({
           isAnnounced
         />
       )}
-      {backup && restoration.hasSaveFailed && (
+      {isAttempted && restoration.hasSaveFailed && (
         <Banner tone="danger" message={t('restore.failed')} isAnnounced />
       )}
       {backup && <Button label={t('restore.start')} onPress={() => setIsDialogOpen(true)} />}

@@ -78,7 +78,7 @@ export default function BackupScreen() {
       </Card>
       {(creation.isSaving || backupFile) && (
         <BackupDialog
-          isReady={backupFile !== null}
+          backupFile={backupFile}
           isSharing={sharing.isSaving}
           progress={progress}
           onShare={sharing.save}

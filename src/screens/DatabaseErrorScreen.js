@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import DataIntro from '../components/backup/DataIntro';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
@@ -20,6 +21,16 @@ export default function DatabaseErrorScreen({ errorCode, onRetry }) {
   const fileExport = useSaveAction(() =>
     exportDatabaseFile({ platform }, { dialogTitle: t('databaseError.export') }),
   );
+
+  // No navigator handles Android's back button here.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isRestoreOpen) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsRestoreOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isRestoreOpen]);
 
   async function handleRestore(restoreOptions) {
     await recoverFromBackup({ platform }, restoreOptions);

@@ -1,33 +1,16 @@
-import {
-  MAX_ALTITUDE_FT,
-  MAX_BATCH_NAME_LENGTH,
-  MAX_JAR_COUNT,
-  MAX_LOCATION_LENGTH,
-  MAX_LOT_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_SHELF_LIFE_MONTHS,
-  MIN_JAR_COUNT,
-  MIN_SHELF_LIFE_MONTHS,
-} from '../domain/limits';
-
-const JAR_SIZES = "('halfPint', 'pint', 'quart')";
-const GAUGES = "('dial', 'weighted')";
-const METHODS = "('waterBath', 'pressure')";
-const PACKS = "('hot', 'raw')";
-const CALENDAR_DATE = "'[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]'";
-
+// A released script never changes, so it holds literal values and refers to no constant.
 const VERSION_1 = `
 CREATE TABLE settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   unit TEXT NOT NULL CHECK (unit IN ('ft', 'm')),
-  altitudeFt INTEGER NOT NULL CHECK (altitudeFt BETWEEN 0 AND ${MAX_ALTITUDE_FT}),
+  altitudeFt INTEGER NOT NULL CHECK (altitudeFt BETWEEN 0 AND 10000),
   altitudeSource TEXT NOT NULL CHECK (altitudeSource IN ('manual', 'gps')),
-  gauge TEXT CHECK (gauge IN ${GAUGES}),
+  gauge TEXT CHECK (gauge IN ('dial', 'weighted')),
   dialErrorPsi INTEGER NOT NULL CHECK (dialErrorPsi BETWEEN -3 AND 3),
   theme TEXT NOT NULL CHECK (theme IN ('system', 'light', 'dark')),
   locale TEXT,
   shelfLifeMonths INTEGER NOT NULL
-    CHECK (shelfLifeMonths BETWEEN ${MIN_SHELF_LIFE_MONTHS} AND ${MAX_SHELF_LIFE_MONTHS}),
+    CHECK (shelfLifeMonths BETWEEN 1 AND 24),
   disclaimerAcceptedAt INTEGER,
   isLocationDenied INTEGER NOT NULL CHECK (isLocationDenied IN (0, 1)),
   needsAltitudeConfirmation INTEGER NOT NULL CHECK (needsAltitudeConfirmation IN (0, 1)),
@@ -39,13 +22,13 @@ CREATE TABLE settings (
 CREATE TABLE session (
   id TEXT PRIMARY KEY,
   recipeId TEXT NOT NULL,
-  pack TEXT CHECK (pack IN ${PACKS}),
-  jarSize TEXT CHECK (jarSize IN ${JAR_SIZES}),
-  jarCount INTEGER NOT NULL CHECK (jarCount BETWEEN ${MIN_JAR_COUNT} AND ${MAX_JAR_COUNT}),
-  altitudeFt INTEGER NOT NULL CHECK (altitudeFt BETWEEN 0 AND ${MAX_ALTITUDE_FT}),
-  gauge TEXT CHECK (gauge IN ${GAUGES}),
+  pack TEXT CHECK (pack IN ('hot', 'raw')),
+  jarSize TEXT CHECK (jarSize IN ('halfPint', 'pint', 'quart')),
+  jarCount INTEGER NOT NULL CHECK (jarCount BETWEEN 1 AND 30),
+  altitudeFt INTEGER NOT NULL CHECK (altitudeFt BETWEEN 0 AND 10000),
+  gauge TEXT CHECK (gauge IN ('dial', 'weighted')),
   dialErrorPsi INTEGER NOT NULL DEFAULT 0 CHECK (dialErrorPsi BETWEEN -3 AND 3),
-  method TEXT NOT NULL CHECK (method IN ${METHODS}),
+  method TEXT NOT NULL CHECK (method IN ('waterBath', 'pressure')),
   processMinutes INTEGER CHECK (processMinutes > 0),
   psi REAL CHECK (psi > 0),
   stepIndex INTEGER NOT NULL CHECK (stepIndex BETWEEN 0 AND 6),
@@ -58,7 +41,7 @@ CREATE TABLE session (
   alarmDismissedAt INTEGER,
   notificationId TEXT,
   processEndedAt INTEGER,
-  lot TEXT CHECK (length(lot) <= ${MAX_LOT_LENGTH}),
+  lot TEXT CHECK (length(lot) <= 20),
   restartCount INTEGER NOT NULL DEFAULT 0 CHECK (restartCount >= 0),
   startedAt INTEGER NOT NULL
 ) STRICT;
@@ -68,14 +51,14 @@ CREATE TABLE batch (
   id TEXT PRIMARY KEY,
   sessionId TEXT UNIQUE REFERENCES session (id) ON DELETE SET NULL,
   recipeId TEXT,
-  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND ${MAX_BATCH_NAME_LENGTH}),
-  date TEXT NOT NULL CHECK (date GLOB ${CALENDAR_DATE}),
-  pack TEXT CHECK (pack IN ${PACKS}),
-  jarSize TEXT CHECK (jarSize IN ${JAR_SIZES}),
-  jarCount INTEGER NOT NULL CHECK (jarCount BETWEEN ${MIN_JAR_COUNT} AND ${MAX_JAR_COUNT}),
-  altitudeFt INTEGER CHECK (altitudeFt BETWEEN 0 AND ${MAX_ALTITUDE_FT}),
-  gauge TEXT CHECK (gauge IN ${GAUGES}),
-  method TEXT CHECK (method IN ${METHODS}),
+  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
+  date TEXT NOT NULL CHECK (date GLOB '[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]'),
+  pack TEXT CHECK (pack IN ('hot', 'raw')),
+  jarSize TEXT CHECK (jarSize IN ('halfPint', 'pint', 'quart')),
+  jarCount INTEGER NOT NULL CHECK (jarCount BETWEEN 1 AND 30),
+  altitudeFt INTEGER CHECK (altitudeFt BETWEEN 0 AND 10000),
+  gauge TEXT CHECK (gauge IN ('dial', 'weighted')),
+  method TEXT CHECK (method IN ('waterBath', 'pressure')),
   processMinutes INTEGER CHECK (processMinutes > 0),
   psi REAL CHECK (psi > 0),
   restartCount INTEGER NOT NULL DEFAULT 0 CHECK (restartCount >= 0),
@@ -83,8 +66,8 @@ CREATE TABLE batch (
   processEndedAt INTEGER,
   finishedAt INTEGER NOT NULL,
   origin TEXT NOT NULL CHECK (origin IN ('local', 'imported')),
-  lot TEXT NOT NULL DEFAULT '' CHECK (length(lot) <= ${MAX_LOT_LENGTH}),
-  notes TEXT NOT NULL DEFAULT '' CHECK (length(notes) <= ${MAX_NOTES_LENGTH}),
+  lot TEXT NOT NULL DEFAULT '' CHECK (length(lot) <= 20),
+  notes TEXT NOT NULL DEFAULT '' CHECK (length(notes) <= 2000),
   searchText TEXT NOT NULL
 ) STRICT;
 CREATE INDEX batchByDate ON batch (date, finishedAt, id);
@@ -92,7 +75,7 @@ CREATE INDEX pendingBatchByFinishedAt ON batch (finishedAt) WHERE sealState = 'p
 
 CREATE TABLE jarSeal (
   batchId TEXT NOT NULL REFERENCES batch (id) ON DELETE CASCADE,
-  jarIndex INTEGER NOT NULL CHECK (jarIndex >= 0 AND jarIndex < ${MAX_JAR_COUNT}),
+  jarIndex INTEGER NOT NULL CHECK (jarIndex >= 0 AND jarIndex < 30),
   sealed INTEGER CHECK (sealed IN (0, 1)),
   PRIMARY KEY (batchId, jarIndex)
 ) STRICT, WITHOUT ROWID;
@@ -109,11 +92,11 @@ CREATE TABLE pantryItem (
   id TEXT PRIMARY KEY,
   batchId TEXT UNIQUE REFERENCES batch (id) ON DELETE SET NULL,
   recipeId TEXT,
-  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND ${MAX_BATCH_NAME_LENGTH}),
-  jarSize TEXT CHECK (jarSize IN ${JAR_SIZES}),
-  jarsLeft INTEGER NOT NULL CHECK (jarsLeft BETWEEN 0 AND ${MAX_JAR_COUNT}),
-  location TEXT NOT NULL DEFAULT '' CHECK (length(location) <= ${MAX_LOCATION_LENGTH}),
-  bestBy TEXT NOT NULL CHECK (bestBy GLOB ${CALENDAR_DATE}),
+  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
+  jarSize TEXT CHECK (jarSize IN ('halfPint', 'pint', 'quart')),
+  jarsLeft INTEGER NOT NULL CHECK (jarsLeft BETWEEN 0 AND 30),
+  location TEXT NOT NULL DEFAULT '' CHECK (length(location) <= 40),
+  bestBy TEXT NOT NULL CHECK (bestBy GLOB '[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]'),
   reminderOn INTEGER NOT NULL CHECK (reminderOn IN (0, 1)),
   reminderNotificationId TEXT,
   locationKey TEXT NOT NULL,
@@ -124,7 +107,7 @@ CREATE INDEX stockedPantryItemByBestBy ON pantryItem (bestBy, jarsLeft, reminder
   WHERE jarsLeft > 0;
 `;
 
-// The script at index N upgrades schema version N to N + 1. A released script never changes.
+// The script at index N upgrades schema version N to N + 1.
 const MIGRATIONS = [VERSION_1];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -8,6 +8,8 @@ const {
   test,
 } = require('./support');
 
+const FIXTURE_PATH = require.resolve('../fixtures/backup-v1.zip');
+
 const getButton = (page, name) => page.getByRole('button', { name });
 
 /** Resolves with the contents of all stored photo files as base64, sorted. */
@@ -67,16 +69,32 @@ test('a backup replaces a database that a newer version wrote', async ({ page })
   await expectNoAxeViolationsInBothThemes(page);
 
   await getButton(page, 'Restore a backup').click();
-  await restoreBackup(page, require.resolve('../fixtures/backup-v1.zip'));
+  await restoreBackup(page, FIXTURE_PATH);
   await expect(getButton(page, /^Journal/)).toContainText('12 batches');
 });
 
-test('Backup and Restore have no axe violations', async ({ page }) => {
-  const backupPath = await downloadBackup(page);
+test('Backup and its dialog have no axe violations', async ({ page }) => {
+  await downloadBackup(page);
   await expectNoAxeViolationsInBothThemes(page);
 
+  await getButton(page, 'Make backup file').click();
+  await expect(getButton(page, 'Save or send')).toBeVisible();
+  await expectNoAxeViolationsInBothThemes(page);
+});
+
+test('no step of a restore has axe violations', async ({ page }) => {
   await openSettingsRow(page, /^Restore/);
-  await chooseFiles(page, getButton(page, 'Choose backup file'), backupPath);
+  await expect(getButton(page, 'Choose backup file')).toBeVisible();
+  await expectNoAxeViolationsInBothThemes(page);
+
+  await chooseFiles(page, getButton(page, 'Choose backup file'), FIXTURE_PATH);
   await expect(page.getByText('In this backup')).toBeVisible();
+  await expectNoAxeViolationsInBothThemes(page);
+
+  await getButton(page, 'Restore this backup').click();
+  await expectNoAxeViolationsInBothThemes(page);
+
+  await getButton(page, 'Replace').click();
+  await expect(page.getByText('Your canning is back')).toBeVisible();
   await expectNoAxeViolationsInBothThemes(page);
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakes/platform';
 import { shareBackupFile } from '../support/backupScreens';
-import { press, renderApp } from '../support/renderApp';
-import { seedBatchWithPhotos } from '../support/storedData';
+import { press, renderApp, withServiceContext } from '../support/renderApp';
+import { corruptBatchRows, seedBatchWithPhotos } from '../support/storedData';
 
 function openBackupScreen(platform) {
   const seed = (serviceContext) => seedBatchWithPhotos(serviceContext, 'Peaches');
@@ -42,4 +42,12 @@ test('reports a file that cannot be written', async () => {
   platform.files.setShouldFailWrites(true);
   await press('Make backup file');
   expect(await screen.findByText(/Couldn't make the backup/)).toBeOnTheScreen();
+});
+
+test('warns that a backup of a corrupt database cannot be restored', async () => {
+  const { platform } = await openBackupScreen();
+  await withServiceContext(platform, corruptBatchRows);
+  await press('Make backup file');
+  expect(await screen.findByText(/data file may be damaged/)).toBeOnTheScreen();
+  expect(screen.queryByText('Your file is ready')).toBeNull();
 });

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { DATABASE_NAME } from '../../src/storage/database';
 import { createBackupBytes } from '../support/backups';
 import { chooseBackupFile, confirmRestore } from '../support/backupScreens';
-import { getRouteName, mountApp, press } from '../support/renderApp';
+import { getRouteName, mountApp, press, runAndFlush } from '../support/renderApp';
 import { createSeededContext } from '../support/storedData';
 
 let serviceContext;
@@ -17,6 +18,8 @@ beforeEach(async () => {
   serviceContext = await createSeededContext(['Peaches']);
   ({ platform } = serviceContext);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('asks for an update when a newer version wrote the database', async () => {
   await serviceContext.database.write((connection) =>
@@ -47,4 +50,14 @@ test('opens Home after restoring a backup', async () => {
   await chooseBackupFile(platform, backupBytes);
   await confirmRestore();
   expect(await screen.findByText(/came from a backup/)).toBeOnTheScreen();
+});
+
+test("returns from Restore on Android's back button", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await mountWithCorruptDatabase();
+  await press('Restore a backup');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  await runAndFlush(handleBackPress);
+  expect(screen.getByText('Nothing has been deleted')).toBeOnTheScreen();
 });

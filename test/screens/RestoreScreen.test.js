@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { insertSession } from '../../src/storage/sessionRepository';
 import { createBackupBytes } from '../support/backups';
 import { chooseBackupFile, confirmRestore } from '../support/backupScreens';
@@ -72,16 +72,45 @@ test('warns that an active session will end', async () => {
   expect(screen.getByText('Your canning session and its timer will end.')).toBeOnTheScreen();
 });
 
-test('can retry after a failed restore', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
-  const platform = await previewBackup();
-  platform.files.setShouldFailWrites(true);
-  await confirmRestore();
-  await screen.findByText(/Couldn't restore. Your data is unchanged./);
+test("deletes the picker's copy of the file", async () => {
+  const { files } = await previewBackup();
+  const listCachedUris = () =>
+    files.listAllUris().filter((uri) => uri.startsWith(files.cacheDirectoryUri));
+  await waitFor(() => expect(listCachedUris()).toEqual([]));
+});
 
-  platform.files.setShouldFailWrites(false);
+test('shows which photo is being restored', async () => {
+  const { files } = await previewBackup();
+  jest
+    .spyOn(files, 'writeBytes')
+    .mockResolvedValueOnce()
+    .mockReturnValue(new Promise(() => {}));
   await confirmRestore();
-  expect(await screen.findByText('Your canning is back')).toBeOnTheScreen();
+  expect(await screen.findByText('Photos: 1 of 4')).toBeOnTheScreen();
+});
+
+describe('after a failed restore', () => {
+  let platform;
+
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    platform = await previewBackup();
+    platform.files.setShouldFailWrites(true);
+    await confirmRestore();
+    await screen.findByText(/Couldn't restore. Your data is unchanged./);
+    platform.files.setShouldFailWrites(false);
+  });
+
+  test('a retry succeeds', async () => {
+    await confirmRestore();
+    expect(await screen.findByText('Your canning is back')).toBeOnTheScreen();
+  });
+
+  test('the next file is previewed without the failure', async () => {
+    await chooseBackupFile(platform, backupBytes);
+    await screen.findByText('In this backup');
+    await waitFor(() => expect(screen.queryByText(/Couldn't restore/)).toBeNull());
+  });
 });
 
 test('asks whether the restored altitude is right', async () => {

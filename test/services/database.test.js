@@ -6,7 +6,10 @@ import { createFakePlatform } from '../fakes/platform';
 import { createSeededContext, listPhotoFileNames } from '../support/storedData';
 
 test('opens a new database', async () => {
-  expect(await openAppDatabase(createFakePlatform())).toEqual({ database: expect.any(Object) });
+  expect(await openAppDatabase(createFakePlatform())).toEqual({
+    database: expect.any(Object),
+    storedSettings: null,
+  });
 });
 
 test('reports a file that is not a database, and leaves it unchanged', async () => {

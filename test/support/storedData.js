@@ -45,6 +45,16 @@ export async function createSeededContext(batchNames, settings) {
   return serviceContext;
 }
 
+/** Makes `PRAGMA integrity_check` fail, while the database still opens and answers queries. */
+export function corruptBatchRows({ database }) {
+  return database.write((connection) =>
+    connection.execAsync(`
+      PRAGMA ignore_check_constraints = ON;
+      UPDATE batch SET origin = 'corrupt';
+      PRAGMA ignore_check_constraints = OFF;`),
+  );
+}
+
 /** Reads what a user would lose: every row, with each photo's content in place of its file name. */
 export function readStoredData(serviceContext) {
   return serviceContext.database.read(async (connection) => {

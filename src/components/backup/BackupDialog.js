@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import Banner from '../Banner';
 import Button from '../Button';
 import Dialog from '../Dialog';
 import PhotoProgress from './PhotoProgress';
 
-/** A tap opens the share sheet, because iOS cannot present it while this dialog opens or closes. */
-export default function BackupDialog({ isReady, isSharing, progress, onShare, onCancel }) {
+/**
+ * Shows `progress` while `backupFile` is null. A tap then opens the share sheet, because iOS cannot
+ * present it while this dialog opens or closes.
+ */
+export default function BackupDialog({ backupFile, isSharing, progress, onShare, onCancel }) {
   const { t } = useTranslation();
-  useAnnouncement(isReady && t('backup.ready'));
-  if (!isReady) {
+  const resultTitle = backupFile && t(backupFile.isRestorable ? 'backup.ready' : 'restore.refused');
+  useAnnouncement(resultTitle);
+  if (!backupFile) {
     return (
       <Dialog title={t('backup.creating')} message={t('backup.keepOpen')}>
         <PhotoProgress progress={progress} />
@@ -24,10 +29,14 @@ export default function BackupDialog({ isReady, isSharing, progress, onShare, on
   );
   return (
     <Dialog
-      title={t('backup.ready')}
-      message={t('backup.readyBody')}
+      title={resultTitle}
+      message={t(backupFile.isRestorable ? 'backup.readyBody' : 'databaseError.unreadable')}
       actions={actions}
       onClose={onCancel}
-    />
+    >
+      {!backupFile.isRestorable && (
+        <Banner tone="danger" message={t('databaseError.keepInstalled')} />
+      )}
+    </Dialog>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '../../domain/backup/backupFormat';
 import { listAllPhotos } from '../../storage/photoRepository';
 import { countBatchesAndJars, getDatabaseSizeBytes } from '../../storage/statistics';
+import { validateDatabase } from '../../storage/validation';
 import { getExportFileUri } from '../exportFiles';
 import { getPhotoFileUri } from '../photoFiles';
 import { saveSettingsChanges } from '../settings';
@@ -47,6 +48,7 @@ export async function planBackup({ database, platform }) {
 
 // Runs in one database task, so that the rows and the files are from the same instant.
 async function collectEntries(platform, connection, createdAt) {
+  const [validation] = await Promise.allSettled([validateDatabase(connection)]);
   const databaseBytes = await connection.serializeAsync();
   const photos = await measurePhotos(platform, await listAllPhotos(connection));
   const { selectedPhotos } = selectBackupPhotos(photos, databaseBytes.length);
@@ -59,17 +61,24 @@ async function collectEntries(platform, connection, createdAt) {
     const photoBytes = await platform.files.readBytes(getPhotoFileUri(platform, photo.fileUri));
     zip.file(getPhotoEntryName(photo), photoBytes, options);
   }
-  return { zip, photoEntryNames: selectedPhotos.map(getPhotoEntryName) };
+  return {
+    zip,
+    photoEntryNames: selectedPhotos.map(getPhotoEntryName),
+    isRestorable: validation.status === 'fulfilled',
+  };
 }
 
-/** Writes a backup to the cache and resolves with `{ uri, createdAt }`. */
+/**
+ * Writes a backup to the cache and resolves with `{ uri, createdAt, isRestorable }`. A corrupt
+ * database is still archived, because a computer can extract its photos and readable rows.
+ */
 export async function createBackup(serviceContext, { onProgress } = {}) {
   const { database, platform } = serviceContext;
   const createdAt = platform.clock.getNowMs();
   const baseName = getBackupBaseName(createdAt);
   const uri = getExportFileUri(serviceContext, { baseName, extension: 'zip' });
 
-  const { zip, photoEntryNames } = await database.read((connection) =>
+  const { zip, photoEntryNames, isRestorable } = await database.read((connection) =>
     collectEntries(platform, connection, createdAt),
   );
   const totalCount = photoEntryNames.length;
@@ -79,15 +88,16 @@ export async function createBackup(serviceContext, { onProgress } = {}) {
   }
   await writeZipFile(platform.files, { zip, uri, onEntryStart });
   await reportProgress(onProgress, totalCount, totalCount);
-  return { uri, createdAt };
+  return { uri, createdAt, isRestorable };
 }
 
-/** Opens the share sheet for a result of createBackup, then records when the file was made. */
-export async function shareBackup(serviceContext, { uri, createdAt, dialogTitle }) {
+/** Opens the share sheet for a result of createBackup, then records a restorable file's date. */
+export async function shareBackup(serviceContext, { uri, createdAt, isRestorable, dialogTitle }) {
   await serviceContext.platform.sharing.shareFile(uri, {
     mimeType: 'application/zip',
     dialogTitle,
   });
+  if (!isRestorable) return;
   // A database that cannot be written is a reason to back up, so it must not fail the backup.
   await Promise.allSettled([saveSettingsChanges(serviceContext, { lastBackupAt: createdAt })]);
 }

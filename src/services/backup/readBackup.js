@@ -11,8 +11,9 @@ import { detectFileType } from '../../domain/backup/fileType';
 import { getExpandedSizeBytes } from '../../domain/backup/zipDirectory';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import { listAllPhotos } from '../../storage/photoRepository';
-import { validateSnapshot, withSnapshot } from '../../storage/snapshot';
+import { withSnapshot } from '../../storage/snapshot';
 import { countBatchesAndJars } from '../../storage/statistics';
+import { validateDatabase } from '../../storage/validation';
 
 const ERROR_CODES_BY_FILE_TYPE = { image: 'photoFile', batch: 'batchFile', unknown: 'notBackup' };
 
@@ -55,7 +56,7 @@ async function parseBackup(sqlite, zipBytes) {
 
   const databaseBytes = await entries.get(DATABASE_ENTRY_NAME).async('uint8array');
   const summary = await withSnapshot(sqlite, databaseBytes, async (snapshot) => {
-    await validateSnapshot(snapshot);
+    await validateDatabase(snapshot);
     const photos = await listAllPhotos(snapshot);
     const photoCount = photos.filter((photo) => entries.has(getPhotoEntryName(photo))).length;
     return {
@@ -79,5 +80,12 @@ export async function readBackup({ platform }, file) {
     return { backup };
   } catch (error) {
     return { errorCode: error.errorCode };
+  }
+}
+
+/** Frees the space of the copy that the document picker made in the cache. Never rejects. */
+export async function deletePickedCopy({ platform: { files } }, file) {
+  if (file.uri.startsWith(files.cacheDirectoryUri)) {
+    await Promise.allSettled([files.deleteFile(file.uri)]);
   }
 }

@@ -4,8 +4,6 @@ import { shareExportFile } from '../exportFiles';
 import { retainPhotoFiles } from '../orphanedPhotos';
 import { restoreBackup } from './restoreBackup';
 
-const STAGING_DATABASE_NAME = 'jarful-staging.db';
-
 export async function exportDatabaseFile({ platform }, { dialogTitle }) {
   const databaseUri = await platform.sqlite.getDatabaseFileUri(DATABASE_NAME);
   await shareExportFile(
@@ -20,8 +18,8 @@ export async function exportDatabaseFile({ platform }, { dialogTitle }) {
   );
 }
 
-async function stageBackup(platform, restoreOptions) {
-  const database = await openDatabase(platform.sqlite, STAGING_DATABASE_NAME);
+async function stageBackup(platform, stagingName, restoreOptions) {
+  const database = await openDatabase(platform.sqlite, stagingName);
   try {
     await restoreBackup({ database, platform }, restoreOptions);
   } finally {
@@ -36,12 +34,14 @@ async function stageBackup(platform, restoreOptions) {
 export async function recoverFromBackup({ platform }, { backup, onProgress }) {
   const { sqlite, clock } = platform;
   const retainedName = `jarful-unreadable-${clock.getNowMs()}.db`;
+  // The staging file of an earlier attempt may be unreadable too.
+  const stagingName = `jarful-staging-${clock.getNowMs()}.db`;
   await retainPhotoFiles(platform, retainedName);
-  await stageBackup(platform, { backup, onProgress });
+  await stageBackup(platform, stagingName, { backup, onProgress });
 
   await sqlite.renameDatabase(DATABASE_NAME, retainedName);
   try {
-    await sqlite.renameDatabase(STAGING_DATABASE_NAME, DATABASE_NAME);
+    await sqlite.renameDatabase(stagingName, DATABASE_NAME);
   } catch (error) {
     await sqlite.renameDatabase(retainedName, DATABASE_NAME);
     throw error;

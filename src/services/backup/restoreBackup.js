@@ -50,6 +50,7 @@ function applyBackup({ database, platform }, { backup, onProgress }) {
 
     await database.replaceContents(async (liveConnection) => {
       await extractPhotos(platform, snapshot, { photos, entries, onProgress });
+      // A complete backup reads nothing from the live database, so it can replace a corrupt one.
       if (omittedPhotos.length > 0) {
         await keepOmittedPhotoFiles(liveConnection, snapshot, omittedPhotos);
       }

@@ -21,8 +21,7 @@ function streamZip(zip, consumeChunk) {
   });
 }
 
-/** Streams `zip` uncompressed to `uri`, and awaits `onEntryStart(entryName)` before each entry. */
-export async function writeZipFile(files, { zip, uri, onEntryStart }) {
+async function writeEntries(files, { zip, uri, onEntryStart }) {
   const writer = await files.openWriter(uri);
   let previousEntryName = null;
   try {
@@ -33,5 +32,16 @@ export async function writeZipFile(files, { zip, uri, onEntryStart }) {
     });
   } finally {
     await writer.close();
+  }
+}
+
+/** Streams `zip` uncompressed to `uri`, and awaits `onEntryStart(entryName)` before each entry. */
+export async function writeZipFile(files, { zip, uri, onEntryStart }) {
+  try {
+    await writeEntries(files, { zip, uri, onEntryStart });
+  } catch (error) {
+    // A partial file that filled the storage would make every later database write fail.
+    await files.deleteFile(uri);
+    throw error;
   }
 }

@@ -10,6 +10,7 @@ import { createBackupBytes, readBackupContent } from '../../support/backups';
 import { testWithCommands } from '../../support/commands';
 import {
   buildPhotoBytes,
+  corruptBatchRows,
   createSeededContext,
   seedBatchWithPhotos,
 } from '../../support/storedData';
@@ -66,6 +67,16 @@ test('rejects and closes the file when a chunk cannot be written', async () => {
   expect(writer.close).toHaveBeenCalledTimes(1);
 });
 
+test('deletes the partial file when the storage is full', async () => {
+  const { openWriter } = platform.files;
+  platform.files.openWriter = async (uri) => ({
+    ...(await openWriter(uri)),
+    writeChunk: () => Promise.reject(new Error('Disk full')),
+  });
+  await expect(createBackup(serviceContext)).rejects.toThrow('Disk full');
+  expect(await platform.files.listFileNames('file:///cache/exports/')).toEqual([]);
+});
+
 describe('with photos above the size limit', () => {
   beforeEach(() => {
     const { getFileSize } = platform.files;
@@ -106,6 +117,12 @@ describe('shareBackup', () => {
   test('records nothing when the share sheet fails', async () => {
     jest.spyOn(platform.sharing, 'shareFile').mockRejectedValue(new Error('No share sheet'));
     await expect(createAndShare()).rejects.toThrow('No share sheet');
+    expect((await loadSettings(serviceContext)).lastBackupAt).toBeNull();
+  });
+
+  test('records nothing for a file that a restore would refuse', async () => {
+    await corruptBatchRows(serviceContext);
+    await createAndShare();
     expect((await loadSettings(serviceContext)).lastBackupAt).toBeNull();
   });
 

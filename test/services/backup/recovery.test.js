@@ -18,7 +18,7 @@ let sourceData;
 let backupBytes;
 
 /** Creates a platform with two photo files and a corrupt database. */
-async function createCorruptPhone() {
+async function setUpCorruptDatabase() {
   const { platform, runWithFault } = createFaultyPlatform();
   await seedBatchWithPhotos(await createServiceContext({ platform }), 'Carrots');
   platform.sqlite.setDatabaseBytes(DATABASE_NAME, CORRUPT_BYTES);
@@ -43,7 +43,7 @@ beforeAll(async () => {
 });
 
 test('exports the corrupt file unchanged', async () => {
-  const { platform } = await createCorruptPhone();
+  const { platform } = await setUpCorruptDatabase();
   await exportDatabaseFile({ platform }, {});
   expect(platform.sharing.sharedFiles).toMatchObject([
     { name: 'Jarful-data.db', bytes: CORRUPT_BYTES },
@@ -51,13 +51,13 @@ test('exports the corrupt file unchanged', async () => {
 });
 
 test('restores the backup into a database that opens', async () => {
-  const { platform, runRecovery } = await createCorruptPhone();
+  const { platform, runRecovery } = await setUpCorruptDatabase();
   await runRecovery();
   expect(await readStoredData(await createServiceContext({ platform }))).toEqual(sourceData);
 });
 
 test('keeps the photos of the corrupt file through later cleanups and restores', async () => {
-  const { platform, runRecovery, oldFileNames } = await createCorruptPhone();
+  const { platform, runRecovery, oldFileNames } = await setUpCorruptDatabase();
   await runRecovery();
   const serviceContext = await createServiceContext({ platform });
   await cleanUpFiles(serviceContext);
@@ -70,7 +70,7 @@ test.each([
   ['a crash', true],
 ])('keeps the corrupt file and its photos after %s at each operation', async (_, isCrash) => {
   const { operationCount } = await runTrialForEachOperation(async (operationIndex) => {
-    const { platform, runWithFault, runRecovery, oldFileNames } = await createCorruptPhone();
+    const { platform, runWithFault, runRecovery, oldFileNames } = await setUpCorruptDatabase();
     const trial = await runWithFault({ operationIndex, isCrash }, runRecovery);
     const { database } = await openAppDatabase(platform);
     if (database) await cleanUpFiles({ database, platform });
@@ -83,7 +83,7 @@ test.each([
 });
 
 test('frees the space of extracted photos when the restore fails', async () => {
-  const { platform, runRecovery, oldFileNames } = await createCorruptPhone();
+  const { platform, runRecovery, oldFileNames } = await setUpCorruptDatabase();
   jest.spyOn(platform.sqlite, 'copyDatabase').mockRejectedValue(new Error('Disk full'));
   await expect(runRecovery()).rejects.toThrow('Disk full');
   expect(await listPhotoFileNames({ platform })).toEqual(oldFileNames);
@@ -91,10 +91,22 @@ test('frees the space of extracted photos when the restore fails', async () => {
 
 test('succeeds on a second attempt after an error at each operation', async () => {
   await runTrialForEachOperation(async (operationIndex) => {
-    const { platform, runWithFault, runRecovery } = await createCorruptPhone();
+    const { platform, runWithFault, runRecovery } = await setUpCorruptDatabase();
     const trial = await runWithFault({ operationIndex }, runRecovery);
     if (!trial.hasSucceeded) await runRecovery();
     expect(await readStoredData(await createServiceContext({ platform }))).toEqual(sourceData);
     return trial;
   });
+});
+
+test('succeeds when an earlier attempt left a corrupt staging file', async () => {
+  const { platform, runRecovery } = await setUpCorruptDatabase();
+  const { sqlite, clock } = platform;
+  jest.spyOn(sqlite, 'copyDatabase').mockRejectedValueOnce(new Error('Disk full'));
+  await expect(runRecovery()).rejects.toThrow('Disk full');
+  for (const name of sqlite.listDatabaseNames()) sqlite.setDatabaseBytes(name, CORRUPT_BYTES);
+
+  clock.advance(1000);
+  await runRecovery();
+  expect(await readStoredData(await createServiceContext({ platform }))).toEqual(sourceData);
 });
