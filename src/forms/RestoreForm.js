@@ -56,6 +56,15 @@ export default function RestoreForm({
   });
 
   const refusalCode = selection.hasSaveFailed ? 'unreadable' : errorCode;
+  const chooseButton = (
+    <Button
+      variant={backup ? 'text' : 'primary'}
+      icon="folder-open-outline"
+      label={t(selection.isSaving ? 'restore.checking' : 'restore.choose')}
+      isBusy={selection.isSaving}
+      onPress={selection.save}
+    />
+  );
   const actionBar = (
     <>
       {refusalCode && (
@@ -69,14 +78,11 @@ export default function RestoreForm({
       {isAttempted && restoration.hasSaveFailed && (
         <Banner tone="danger" message={t('restore.failed')} isAnnounced />
       )}
-      {backup && <Button label={t('restore.start')} onPress={() => setIsDialogOpen(true)} />}
-      <Button
-        variant={backup ? 'text' : 'primary'}
-        icon="folder-open-outline"
-        label={t(selection.isSaving ? 'restore.checking' : 'restore.choose')}
-        isBusy={selection.isSaving}
-        onPress={selection.save}
-      />
+      {backup ? (
+        <Button label={t('restore.start')} onPress={() => setIsDialogOpen(true)} />
+      ) : (
+        chooseButton
+      )}
     </>
   );
 
@@ -92,6 +98,7 @@ export default function RestoreForm({
             <DetailRow label={t('restore.made')} value={formatDate(backup.summary.createdAt)} />
           </DataSummaryCard>
           {children}
+          {chooseButton}
         </>
       ) : (
         <>

@@ -98,3 +98,13 @@ test('no step of a restore has axe violations', async ({ page }) => {
   await expect(page.getByText('Your canning is back')).toBeVisible();
   await expectNoAxeViolationsInBothThemes(page);
 });
+
+test('Replace does not overlap the button that opens its dialog', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 320 });
+  await openSettingsRow(page, /^Restore/);
+  await chooseFiles(page, getButton(page, 'Choose backup file'), FIXTURE_PATH);
+  const startBox = await getButton(page, 'Restore this backup').boundingBox();
+  await getButton(page, 'Restore this backup').click();
+  const confirmBox = await getButton(page, 'Replace').boundingBox();
+  expect(confirmBox.y + confirmBox.height).toBeLessThan(startBox.y);
+});
