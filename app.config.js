@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { version } = require('./package.json');
 const { permissions } = require('./src/i18n/locales/en.json');
 
@@ -6,6 +8,10 @@ const BRAND_COLOR = '#0b7a5a';
 
 // A development build needs INTERNET to reach Metro. Every other build is made without it.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+const languageTags = readdirSync(path.join(__dirname, 'src/i18n/locales'))
+  .filter((fileName) => fileName.endsWith('.json'))
+  .map((fileName) => path.basename(fileName, '.json'));
 
 module.exports = {
   name: 'Jarful',
@@ -79,6 +85,7 @@ module.exports = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    'expo-localization',
+    // `supportsRTL` and `forcesRTL` stay unset: either value overrides the direction on each start.
+    ['expo-localization', { supportedLocales: languageTags }],
   ],
 };

@@ -39,8 +39,9 @@ async function isTimerMuted({ ios }) {
 // Android 13+ reports 'denied' before the first prompt, and `granted: true` while notifications
 // are switched off. Only `status` and `canAskAgain` together are reliable.
 async function toPermissionStatus(permission) {
-  if (permission.status === 'granted')
+  if (permission.status === 'granted') {
     return (await isTimerMuted(permission)) ? 'muted' : 'granted';
+  }
   return permission.canAskAgain && !permission.granted ? 'undetermined' : 'denied';
 }
 

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import appConfig from '../../app.config';
 import easConfig from '../../eas.json';
+import { LANGUAGES } from '../../src/i18n/languages';
 
 /** Returns the native files that the config plugins generate for an EAS build profile. */
 function introspectProfile(profileName) {
@@ -82,6 +83,11 @@ describe('iOS production build', () => {
     'UIBackgroundModes',
   ])('does not declare %s', (key) => {
     expect(production.ios.infoPlist).not.toHaveProperty(key);
+  });
+
+  test('declares every language of the app', () => {
+    const expectedTags = LANGUAGES.map(({ tag }) => tag);
+    expect(new Set(production.ios.infoPlist.CFBundleLocalizations)).toEqual(new Set(expectedTags));
   });
 
   test('follows the system theme', () => {
