@@ -12,14 +12,11 @@ async function deleteAllData() {
 }
 
 /**
- * Prepares the data and returns the platform object. `?data=empty` deletes everything first, and
- * `?data=sample` then loads the sample data. The parameter is removed, so a reload keeps the data.
+ * Prepares the data and returns the platform object. `dataMode` 'empty' deletes all data, 'sample'
+ * replaces it with the sample data, and any other value keeps it.
  */
-export async function preparePlatform() {
-  const dataMode = new URLSearchParams(window.location.search).get('data');
-  window.history.replaceState(null, '', window.location.pathname);
-
-  if (dataMode) await deleteAllData();
+export async function preparePlatform(dataMode) {
+  if (dataMode === 'empty' || dataMode === 'sample') await deleteAllData();
   const platform = await createBrowserPlatform();
   if (dataMode === 'sample') {
     const database = await openDatabase(platform.sqlite);

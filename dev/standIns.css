@@ -21,6 +21,20 @@
   cursor: pointer;
 }
 
+.tab-notice {
+  position: fixed;
+  inset: 0;
+  align-content: center;
+  margin: 0;
+  padding: 32px;
+  background: #16191b;
+  color: #fff;
+  font:
+    17px/1.4 system-ui,
+    sans-serif;
+  text-align: center;
+}
+
 .scanner {
   display: grid;
   flex: 1;

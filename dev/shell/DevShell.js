@@ -5,7 +5,7 @@ import { getOptions } from '../options';
 import PhoneFrame from './PhoneFrame';
 import Toolbar from './Toolbar';
 
-export default function DevShell() {
+export default function DevShell({ initialQuery }) {
   const frameRef = useRef(null);
   const [options, setOptions] = useState(getOptions);
   const [systemNowMs, setSystemNowMs] = useState(Date.now);
@@ -34,7 +34,7 @@ export default function DevShell() {
 
   return (
     <main className="shell">
-      <PhoneFrame frameRef={frameRef} phoneDate={phoneDate} />
+      <PhoneFrame frameRef={frameRef} url={`/${initialQuery}`} phoneDate={phoneDate} />
       <Toolbar
         options={options}
         phoneDate={phoneDate}

@@ -17,6 +17,21 @@ test('Reset returns to onboarding', async ({ page }) => {
   await expect(getButton(getFramedApp(page), 'Get started')).toBeVisible();
 });
 
+test('passes ?data= to the framed app', async ({ page }) => {
+  await page.goto('/?data=empty');
+  await expect(getButton(getFramedApp(page), 'Get started')).toBeVisible();
+});
+
+test('a second tab waits until the first one closes', async ({ context, page }) => {
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+  await expect(getFramedApp(secondPage).getByText('Jarful is open in another tab')).toBeVisible();
+
+  await page.close();
+
+  await expect(getButton(getFramedApp(secondPage), 'Settings')).toBeVisible();
+});
+
 test('advancing the clock delivers a notification that opens its screen', async ({ page }) => {
   const app = getFramedApp(page);
   const [frame] = page.mainFrame().childFrames();
