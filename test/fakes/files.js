@@ -1,6 +1,8 @@
 // Captured at load, so that file operations also complete under Jest's fake timers.
 const setRealTimeout = globalThis.setTimeout;
 const BASE64_CHUNK_SIZE = 8192;
+const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
+const CACHE_DIRECTORY_URI = 'file:///cache/';
 
 let cacheFileCount = 0;
 
@@ -51,6 +53,9 @@ export function createFakeFiles({ bytesByUri = new Map() } = {}) {
   async function storeBytes(uri, bytes) {
     await waitForNextTask();
     if (shouldFailWrites) throw new Error(`Injected failure to write ${uri}`);
+    if (!uri.startsWith(DOCUMENT_DIRECTORY_URI) && !uri.startsWith(CACHE_DIRECTORY_URI)) {
+      throw new Error(`uri must be in the document or cache directory, got ${uri}`);
+    }
     await bytesByUri.set(uri, bytes);
   }
 
@@ -62,8 +67,8 @@ export function createFakeFiles({ bytesByUri = new Map() } = {}) {
   }
 
   return {
-    documentDirectoryUri: 'file:///documents/',
-    cacheDirectoryUri: 'file:///cache/',
+    documentDirectoryUri: DOCUMENT_DIRECTORY_URI,
+    cacheDirectoryUri: CACHE_DIRECTORY_URI,
     readBytes: async (uri) => getBytes(uri).slice(),
     readText: async (uri) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(getBytes(uri)),
     readBase64: async (uri) => encodeBase64(getBytes(uri)),

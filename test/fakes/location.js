@@ -7,7 +7,10 @@ export function createFakeLocation({ verticalDatum = 'seaLevel' } = {}) {
   return {
     verticalDatum,
     requestPermission: async () => permissionStatus,
-    getCurrentCoords: () => getCoords(),
+    async getCurrentCoords() {
+      if (permissionStatus === 'denied') throw new Error('Location permission is denied');
+      return getCoords();
+    },
 
     setPermissionStatus(status) {
       permissionStatus = status;

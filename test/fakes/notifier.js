@@ -1,6 +1,9 @@
 import { createFakeClock } from './clock';
 import { createEmitter } from './emitter';
 
+// iOS discards the oldest request beyond this count.
+const MAX_SCHEDULED_COUNT = 64;
+
 /** Delivers each scheduled notification on the first tick of `clock` at or after its `fireAtMs`. */
 export function createFakeNotifier({ clock = createFakeClock(), scheduledById = new Map() } = {}) {
   const taps = createEmitter();
@@ -34,7 +37,13 @@ export function createFakeNotifier({ clock = createFakeClock(), scheduledById = 
       if (shouldFailScheduling) {
         throw new Error(`Injected failure to schedule notification ${notification.id}`);
       }
+      // iOS rejects a past date, and Android drops it silently.
+      if (notification.fireAtMs <= clock.getNowMs()) {
+        throw new RangeError(`fireAtMs must be in the future, got ${notification.fireAtMs}`);
+      }
       scheduledById.set(notification.id, notification);
+      const scheduledIds = [...scheduledById.keys()];
+      if (scheduledIds.length > MAX_SCHEDULED_COUNT) scheduledById.delete(scheduledIds[0]);
     },
     async cancelNotification(id) {
       scheduledById.delete(id);

@@ -9,17 +9,18 @@ export function createFakePhotoPicker({ files = createFakeFiles() } = {}) {
     Promise.all(photos.map((content) => writeCacheFile(files, 'jpg', content)));
 
   async function pickPhotos(maxCount) {
-    if (permissionStatus === 'denied') return { errorCode: 'permissionDenied' };
     const photos = nextPhotos.slice(0, maxCount);
     nextPhotos = [];
     return { uris: await writePhotos(photos) };
   }
 
   return {
-    takePhoto: () => pickPhotos(1),
+    takePhoto: async () =>
+      permissionStatus === 'denied' ? { errorCode: 'permissionDenied' } : pickPhotos(1),
     pickPhotos,
     getPendingUris: () => writePhotos(pendingPhotos.splice(0)),
 
+    /** Applies to the camera only: the system photo picker needs no permission. */
     setPermissionStatus(status) {
       permissionStatus = status;
     },

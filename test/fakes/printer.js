@@ -12,6 +12,7 @@ export function createFakePrinter({ files = createFakeFiles() } = {}) {
       return uri;
     },
     async printPdf(uri) {
+      if ((await files.getFileSize(uri)) === null) throw new Error(`File does not exist: ${uri}`);
       printedUris.push(uri);
     },
 
