@@ -17,6 +17,8 @@ function createPhoneProject(platformName) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest restarts a worker above this limit. After the worker's last file, it reports that restart
+  // as "failed to exit gracefully".
   workerIdleMemoryLimit: '1GB',
   projects: [
     {
