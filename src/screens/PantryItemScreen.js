@@ -30,7 +30,9 @@ function PantryItemEditor({ pantryItem, navigation }) {
   const { id: pantryItemId, batchId, jarsLeft, location, bestBy, reminderOn } = pantryItem;
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
-    defaultValues: { jarsLeft, location, bestBy, reminderOn },
+    // Deleting the batch on the screen above this one switches the reminder off.
+    values: { jarsLeft, location, bestBy, reminderOn },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isLeaving, dispatchAfterRender } = useNavigateAfterSave();
   const { save, isSaving, hasSaveFailed } = useSaveAction(async (changes) => {

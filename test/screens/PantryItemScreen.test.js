@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { loadPantryItem } from '../../src/services/pantry';
-import { insertPantryItems } from '../support/insertRecords';
+import { insertBatches, insertPantryItems } from '../support/insertRecords';
 import {
   getRouteName,
   press,
@@ -18,9 +18,15 @@ const loadStoredItem = () =>
   );
 
 beforeEach(async () => {
-  const pantryItems = [{ name: 'Salsa', location: 'Cellar' }, { location: 'Kitchen' }];
+  const pantryItems = [
+    { name: 'Salsa', location: 'Cellar', batchId: 'batch-1' },
+    { location: 'Kitchen' },
+  ];
   ({ platform } = await renderApp({
-    seed: (serviceContext) => insertPantryItems(serviceContext, pantryItems),
+    async seed(serviceContext) {
+      await insertBatches(serviceContext, [{}]);
+      await insertPantryItems(serviceContext, pantryItems);
+    },
     route: ['Pantry'],
   }));
   await press(/^Salsa/);
@@ -77,4 +83,23 @@ test('deleting an edited item returns to the pantry', async () => {
   await press('Delete');
   expect(await loadStoredItem()).toBeNull();
   expect(getRouteName()).toBe('Pantry');
+});
+
+describe('after its batch is deleted during an edit', () => {
+  beforeEach(async () => {
+    await typeText('Location', 'Garage');
+    await press('Open in the journal');
+    await press('Delete batch');
+    await press('Delete');
+  });
+
+  test('Save leaves the reminder off', async () => {
+    await press('Save');
+    expect(await loadStoredItem()).toMatchObject({ location: 'Garage', reminderOn: false });
+  });
+
+  test('still asks before discarding the change', async () => {
+    await press('Back');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
 });
