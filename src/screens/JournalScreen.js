@@ -22,11 +22,22 @@ export default function JournalScreen({ navigation }) {
     async (serviceContext, limit) => ({
       ...(await loadJournalPage(serviceContext, { query, limit })),
       yearTotals: await loadYearTotals(serviceContext),
-      isSearchResult: query.trim() !== '',
+      query: query.trim(),
     }),
     [query],
   );
   const { data: page, hasLoadFailed, reload, loadMore } = usePagedQuery(loadPage);
+
+  const getGroupTitle = useCallback((batch) => formatMonth(batch.date), [formatMonth]);
+  const renderBatch = useCallback(
+    (batch) => (
+      <BatchRow
+        batch={batch}
+        onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+      />
+    ),
+    [navigation],
+  );
 
   const headerAction = (
     <>
@@ -51,7 +62,7 @@ export default function JournalScreen({ navigation }) {
       <Button label={t('journal.browseRecipes')} onPress={() => navigation.navigate('Recipes')} />
     </EmptyState>
   );
-  const hasYearTotals = page?.yearTotals.batchCount > 0 && !page.isSearchResult;
+  const hasYearTotals = page?.yearTotals.batchCount > 0 && page.query === '';
 
   return (
     <Screen
@@ -72,16 +83,12 @@ export default function JournalScreen({ navigation }) {
     >
       {page ? (
         <GroupedList
+          key={page.query}
           records={page.batches}
-          getGroupTitle={(batch) => formatMonth(batch.date)}
-          renderRecord={(batch) => (
-            <BatchRow
-              batch={batch}
-              onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
-            />
-          )}
+          getGroupTitle={getGroupTitle}
+          renderRecord={renderBatch}
           ListHeaderComponent={hasYearTotals ? <YearTotalsCard {...page.yearTotals} /> : null}
-          ListEmptyComponent={page.isSearchResult ? <NoMatchState /> : emptyJournal}
+          ListEmptyComponent={page.query ? <NoMatchState /> : emptyJournal}
           onEndReached={loadMore}
         />
       ) : (

@@ -12,14 +12,12 @@ import InspectionAdvice from '../components/pantry/InspectionAdvice';
 import PantryRow from '../components/pantry/PantryRow';
 import UndoBar from '../components/pantry/UndoBar';
 import QueryStatus from '../components/QueryStatus';
-import SaveErrorBanner from '../components/SaveErrorBanner';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import Tabs from '../components/Tabs';
 import { REMINDER_LEAD_DAYS } from '../domain/bestBy';
 import useClockValue from '../hooks/useClockValue';
 import useFormatters from '../hooks/useFormatters';
-import useJarUsage from '../hooks/useJarUsage';
 import usePagedQuery from '../hooks/usePagedQuery';
 import { loadPantryPage, PANTRY_FILTERS } from '../services/pantry';
 import { spacing } from '../theme';
@@ -74,29 +72,41 @@ export default function PantryScreen({ navigation, route }) {
     async (serviceContext, limit) => ({
       ...(await loadPantryPage(serviceContext, { filter, query, limit })),
       filter,
-      isSearchResult: query.trim() !== '',
+      query: query.trim(),
     }),
     [filter, query],
   );
   const { data: page, hasLoadFailed, reload, loadMore } = usePagedQuery(loadPage);
-  const { lastUsedItem, hasSaveFailed, recordUse, undoLastUse, clearUndoStack } = useJarUsage();
+  // One entry per "Use one", the latest first: the item with its count after that use.
+  const [undoStack, setUndoStack] = useState([]);
 
-  function openPantryItem(pantryItemId) {
-    // The count can be corrected there, after which an undo would be wrong.
-    clearUndoStack();
-    navigation.navigate('PantryItem', { pantryItemId });
-  }
+  const getGroupTitle = useCallback(({ location }) => location || t('pantry.noLocation'), [t]);
+  const renderPantryItem = useCallback(
+    (pantryItem) => (
+      <PantryRow
+        pantryItem={pantryItem}
+        nowMs={todayMs}
+        onPress={() => {
+          // The count can be corrected there, after which an undo would be wrong.
+          setUndoStack([]);
+          navigation.navigate('PantryItem', { pantryItemId: pantryItem.id });
+        }}
+        onJarUsed={(usedItem) => setUndoStack((stack) => [usedItem, ...stack])}
+      />
+    ),
+    [navigation, todayMs],
+  );
 
   const searchLabel = page?.jarsLeftCount
     ? t('pantry.searchJars', { count: page.jarsLeftCount })
     : t('pantry.search');
-  const actionBar = (lastUsedItem || hasSaveFailed) && (
-    <>
-      <SaveErrorBanner isVisible={hasSaveFailed} />
-      {lastUsedItem && (
-        <UndoBar pantryItem={lastUsedItem} onUndo={undoLastUse} onClose={clearUndoStack} />
-      )}
-    </>
+  const [lastUsedItem] = undoStack;
+  const actionBar = lastUsedItem && (
+    <UndoBar
+      pantryItem={lastUsedItem}
+      onUndone={() => setUndoStack((stack) => stack.filter((item) => item !== lastUsedItem))}
+      onClose={() => setUndoStack([])}
+    />
   );
 
   return (
@@ -113,19 +123,12 @@ export default function PantryScreen({ navigation, route }) {
       />
       {page ? (
         <GroupedList
-          key={page.filter}
+          key={`${page.filter} ${page.query}`}
           records={page.pantryItems}
-          getGroupTitle={(pantryItem) => pantryItem.location || t('pantry.noLocation')}
-          renderRecord={(pantryItem) => (
-            <PantryRow
-              pantryItem={pantryItem}
-              nowMs={todayMs}
-              onPress={() => openPantryItem(pantryItem.id)}
-              onUseOnePress={() => recordUse(pantryItem.id)}
-            />
-          )}
+          getGroupTitle={getGroupTitle}
+          renderRecord={renderPantryItem}
           ListEmptyComponent={
-            page.isSearchResult ? <NoMatchState /> : <EmptyFilterState filter={page.filter} />
+            page.query ? <NoMatchState /> : <EmptyFilterState filter={page.filter} />
           }
           ListFooterComponent={<PantryFooter jarCount={page.matchingJarCount} />}
           contentContainerStyle={styles.list}

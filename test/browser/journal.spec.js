@@ -24,6 +24,27 @@ test('notes typed before going back are found by a search', async ({ page }) => 
   await expectNoAxeViolationsInBothThemes(page);
 });
 
+test('a search after scrolling shows its first result', async ({ page }) => {
+  const rows = page.getByRole('button', { name: /sealed/ });
+  await rows.last().scrollIntoViewIfNeeded();
+
+  await page.getByRole('searchbox').fill('e');
+
+  await expect(page.getByRole('heading', { name: 'This year' })).toBeHidden();
+  await expect(rows.first()).toBeInViewport({ ratio: 1 });
+});
+
+test('the delete confirmations have no axe violations', async ({ page }) => {
+  await page.getByRole('button', { name: /^Tomato salsa/ }).click();
+  await page.getByRole('button', { name: 'Delete batch' }).click();
+  await expectNoAxeViolationsInBothThemes(page);
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  await page.getByRole('button', { name: 'Delete photo' }).click();
+  await expectNoAxeViolationsInBothThemes(page);
+});
+
 test('a chosen photo is reached by a swipe in the viewer', async ({ page }) => {
   await page.getByRole('button', { name: /^Tomato salsa/ }).click();
   const photo = { name: 'jars.png', mimeType: 'image/png', buffer: await page.screenshot() };

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { insertPantryItems } from '../support/insertRecords';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { press, renderApp, runAndFlush, typeText } from '../support/renderApp';
 
 const renderPantry = (pantryItems, params) =>
   renderApp({
@@ -60,4 +60,29 @@ test('a failed "Use one" is reported and keeps the count', async () => {
   await press('Use one: Green Beans');
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   expect(screen.getByText('7 pints left')).toBeOnTheScreen();
+});
+
+test('a failed Undo is reported and can be repeated', async () => {
+  const { platform } = await renderPantry([{ jarsLeft: 7 }]);
+  await press('Use one: Green Beans');
+  platform.sqlite.setShouldFailWrites(true);
+  await press('Undo');
+  expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
+});
+
+test('"Use one" on a second item counts while the first write is pending', async () => {
+  await renderPantry([{ jarsLeft: 7 }, { jarsLeft: 7 }]);
+  await runAndFlush(() => {
+    for (const button of screen.getAllByRole('button', { name: /^Use one/ })) {
+      fireEvent.press(button);
+    }
+  });
+  expect(screen.getByText('Total: 12 jars')).toBeOnTheScreen();
+});
+
+test('the heading moves to the next item when the first one is used up', async () => {
+  await renderPantry([{ name: 'Salsa', jarsLeft: 1, location: 'Cellar' }, { location: 'Cellar' }]);
+  await press('Use one: Salsa');
+  expect(screen.getByRole('heading', { name: 'Cellar' })).toBeOnTheScreen();
 });

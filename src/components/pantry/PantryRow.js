@@ -1,16 +1,20 @@
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getBestByStatus } from '../../domain/bestBy';
 import useFormatters from '../../hooks/useFormatters';
 import useJarsLeftText from '../../hooks/useJarsLeftText';
+import useSaveAction from '../../hooks/useSaveAction';
+import useServiceContext from '../../hooks/useServiceContext';
+import { decrementJarsLeft } from '../../services/pantry';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Button from '../Button';
 import Card from '../Card';
 import JarSummary from '../JarSummary';
+import SaveErrorBanner from '../SaveErrorBanner';
 import Touchable from '../Touchable';
 
 const STATUS_COLORS = { past: 'danger', soon: 'warning', fresh: 'success', empty: 'inputBorder' };
@@ -32,11 +36,18 @@ function BestByText({ bestBy, status, nowMs }) {
   );
 }
 
-export default function PantryRow({ pantryItem, nowMs, onPress, onUseOnePress }) {
+export default function PantryRow({ pantryItem, nowMs, onPress, onJarUsed }) {
   const { t } = useTranslation();
+  const serviceContext = useServiceContext();
   const jarsLeftText = useJarsLeftText(pantryItem);
   const { recipeId, name, bestBy, jarsLeft } = pantryItem;
   const status = jarsLeft > 0 ? getBestByStatus(bestBy, nowMs) : 'empty';
+  const { save, hasSaveFailed } = useSaveAction(async () => {
+    const usedItem = await decrementJarsLeft(serviceContext, { pantryItemId: pantryItem.id });
+    if (!usedItem) return;
+    onJarUsed(usedItem);
+    serviceContext.platform.haptics.playSelection();
+  });
 
   return (
     <Card stripeColor={STATUS_COLORS[status]} style={styles.card}>
@@ -52,8 +63,13 @@ export default function PantryRow({ pantryItem, nowMs, onPress, onUseOnePress })
           aria-label={t('pantry.useOneOf', { name })}
           isCompact
           style={styles.button}
-          onPress={onUseOnePress}
+          onPress={save}
         />
+      )}
+      {hasSaveFailed && (
+        <View style={styles.error}>
+          <SaveErrorBanner isVisible />
+        </View>
       )}
     </Card>
   );
@@ -70,4 +86,5 @@ const styles = StyleSheet.create({
   },
   summary: { flexGrow: 100, flexBasis: 190 },
   button: { flexGrow: 1, maxWidth: '100%' },
+  error: { width: '100%' },
 });

@@ -22,12 +22,14 @@ export default function BatchPicker({ initialBatchIds, onClose }) {
   const formatBatchSummary = useBatchSummary();
   const [batchIds, setBatchIds] = useState(initialBatchIds);
   const [query, setQuery] = useState('');
-  const { data, hasLoadFailed, reload, loadMore } = usePagedQuery(
-    useCallback(
-      (serviceContext, limit) => loadJournalPage(serviceContext, { query, limit }),
-      [query],
-    ),
+  const loadPage = useCallback(
+    async (serviceContext, limit) => ({
+      ...(await loadJournalPage(serviceContext, { query, limit })),
+      query: query.trim(),
+    }),
+    [query],
   );
+  const { data: page, hasLoadFailed, reload, loadMore } = usePagedQuery(loadPage);
 
   const renderBatch = (batch) => (
     <CheckboxRow
@@ -42,7 +44,6 @@ export default function BatchPicker({ initialBatchIds, onClose }) {
       }
     />
   );
-  const emptyState = query ? <NoMatchState /> : <EmptyState title={t('journal.emptyTitle')} />;
 
   return (
     <ModalScreen
@@ -54,12 +55,15 @@ export default function BatchPicker({ initialBatchIds, onClose }) {
       isScrollable={false}
       onClose={() => onClose(batchIds)}
     >
-      {data ? (
+      {page ? (
         <GroupedList
-          records={data.batches}
+          key={page.query}
+          records={page.batches}
           getGroupTitle={(batch) => formatMonth(batch.date)}
           renderRecord={renderBatch}
-          ListEmptyComponent={emptyState}
+          ListEmptyComponent={
+            page.query ? <NoMatchState /> : <EmptyState title={t('journal.emptyTitle')} />
+          }
           onEndReached={loadMore}
         />
       ) : (
