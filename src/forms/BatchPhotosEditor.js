@@ -5,10 +5,10 @@ import AppText from '../components/AppText';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
-import Card from '../components/Card';
 import PhotoViewer from '../components/journal/PhotoViewer';
 import PhotoImage from '../components/PhotoImage';
 import SaveErrorBanner from '../components/SaveErrorBanner';
+import TitledCard from '../components/TitledCard';
 import Touchable from '../components/Touchable';
 import { MAX_PHOTO_COUNT } from '../domain/limits';
 import useAddPhotos from '../hooks/useAddPhotos';
@@ -61,10 +61,7 @@ export default function BatchPhotosEditor({ batchId, photos, runAfterSave }) {
   );
 
   return (
-    <Card>
-      <AppText role="heading" aria-level={2} variant="cardTitle">
-        {t('batch.photos.title')}
-      </AppText>
+    <TitledCard title={t('batch.photos.title')}>
       {photos.length > 0 && <View style={styles.grid}>{photos.map(renderThumbnail)}</View>}
       {isPermissionDenied && (
         <Banner tone="warning" message={t('batch.photos.denied')} isAnnounced>
@@ -98,7 +95,7 @@ export default function BatchPhotosEditor({ batchId, photos, runAfterSave }) {
           onClose={() => setViewerIndex(null)}
         />
       )}
-    </Card>
+    </TitledCard>
   );
 }
 

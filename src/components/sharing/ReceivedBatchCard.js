@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { createImportedBatch } from '../../domain/batchImport';
 import { countSealedJars } from '../../domain/batchPayload';
 import useBatchSummary from '../../hooks/useBatchSummary';
 import useFormatters from '../../hooks/useFormatters';
+import useSealStatus from '../../hooks/useSealStatus';
 import { radii, spacing } from '../../theme';
 import AppText from '../AppText';
-import Badge from '../Badge';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
 import Field from '../Field';
 import JarSummary from '../JarSummary';
+import BatchBadges from '../journal/BatchBadges';
 
 const THUMBNAIL_SIZE = 76;
 
@@ -18,8 +20,11 @@ export default function ReceivedBatchCard({ payload }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const formatBatchSummary = useBatchSummary();
-  const { batch, seals, photos, areNotesShortened } = payload;
-  const sealedCount = countSealedJars(payload);
+  const { batch, photos, areNotesShortened } = payload;
+  const sealStatus = useSealStatus({
+    ...createImportedBatch(payload, batch.id),
+    sealedCount: countSealedJars(payload),
+  });
 
   const renderPhoto = ({ base64 }, index) => (
     <Image
@@ -38,15 +43,7 @@ export default function ReceivedBatchCard({ payload }) {
   return (
     <Card>
       <JarSummary recipeId={batch.recipeId} title={batch.name} detail={formatBatchSummary(batch)}>
-        {seals !== null && (
-          <Badge
-            tone={sealedCount === batch.jarCount ? 'success' : 'warning'}
-            label={t('batch.seals.result', {
-              sealed: formatNumber(sealedCount),
-              total: formatNumber(batch.jarCount),
-            })}
-          />
-        )}
+        <BatchBadges sealStatus={sealStatus} />
       </JarSummary>
       {batch.lot !== '' && <DetailRow label={t('batch.lot')} value={batch.lot} />}
       {(batch.notes !== '' || areNotesShortened) && (
