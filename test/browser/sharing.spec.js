@@ -81,6 +81,9 @@ test('refuses a file whose photo does not decode', async ({ page }) => {
 
 test('the import and share screens have no axe violations', async ({ page }) => {
   await openImport(page);
+  await getButton(page, 'Scan a QR code').click();
+  await expectNoAxeViolationsInBothThemes(page);
+
   await openBatchFile(page, { ...batchFile, version: 2 });
   await expect(page.getByText('Not a valid batch')).toBeVisible();
   await expectNoAxeViolationsInBothThemes(page);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { loadJournalPage } from '../../src/services/journal';
 import batchFile from '../fixtures/batch-v1.json';
 import { insertBatches } from '../support/insertRecords';
@@ -193,6 +193,14 @@ describe('ImportScreen with a duplicate', () => {
   test('Replace leaves one batch', async () => {
     await confirmImport('Replace');
     expect(await listLots()).toEqual(['received']);
+  });
+
+  test('a second tap on Save while the screen closes adds no third batch', async () => {
+    await press(/Keep both/, 'radio');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    await act(async () => fireEvent.press(saveButton));
+    await runAndFlush(() => fireEvent.press(saveButton));
+    expect(await listBatches()).toHaveLength(2);
   });
 
   test('Keep both leaves two batches', async () => {
