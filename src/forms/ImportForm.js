@@ -89,7 +89,7 @@ export default function ImportForm({ preview, onCancel }) {
       )}
       <ReceivedBatchCard payload={payload} />
       {isReplacing && hasExcessPhotos && (
-        <Banner tone="warning" icon="images-outline" message={t('batch.photos.full')} />
+        <Banner tone="warning" icon="images-outline" message={t('import.excessPhotos')} />
       )}
       {payload.seals === null && !isReplacing && <Banner message={t('import.sealCheckPending')} />}
       {canAddToPantry && (

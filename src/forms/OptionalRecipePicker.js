@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../components/IconButton';
-import { getRecipe } from '../content';
 import RecipePicker from './RecipePicker';
 
 /** A RecipePicker with a button that sets `value` back to null. */
@@ -15,7 +14,7 @@ export default function OptionalRecipePicker({ value, onChange }) {
       {value !== null && (
         <IconButton
           icon="close-circle"
-          label={`${t('common.delete')}: ${t(getRecipe(value).name)}`}
+          label={t('pastBatch.clearRecipe')}
           color="secondaryText"
           onPress={() => onChange(null)}
         />

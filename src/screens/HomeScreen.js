@@ -68,7 +68,7 @@ export default function HomeScreen({ navigation }) {
         <QuickLink
           icon="file-tray-stacked-outline"
           title={t('home.pantry')}
-          detail={totals && formatJarCount(totals.jarsLeftCount)}
+          detail={totals && formatJarCount(totals.jarCount)}
           onPress={() => navigation.navigate('Pantry')}
         />
       </View>

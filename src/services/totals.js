@@ -1,9 +1,6 @@
-import { countBatches } from '../storage/journalQueries';
-import { countJarsLeft } from '../storage/pantryQueries';
+import { countBatchesAndJars } from '../storage/statistics';
 
+/** Resolves with `{ batchCount, jarCount }`, where `jarCount` is the jars left in the pantry. */
 export function loadTotals({ database }) {
-  return database.read(async (connection) => ({
-    batchCount: await countBatches(connection),
-    jarsLeftCount: await countJarsLeft(connection),
-  }));
+  return database.read(countBatchesAndJars);
 }

@@ -48,6 +48,6 @@ test('warns that a backup of a corrupt database cannot be restored', async () =>
   const { platform } = await openBackupScreen();
   await withServiceContext(platform, corruptBatchRows);
   await press('Make backup file');
-  expect(await screen.findByText(/data file may be damaged/)).toBeOnTheScreen();
+  expect(await screen.findByText(/this file can't be restored/)).toBeOnTheScreen();
   expect(screen.queryByText('Your file is ready')).toBeNull();
 });

@@ -102,7 +102,7 @@ describe('delete', () => {
     await press('Delete');
     expect(await withServiceContext(platform, loadTotals)).toEqual({
       batchCount: 0,
-      jarsLeftCount: 7,
+      jarCount: 7,
     });
   });
 
@@ -113,7 +113,7 @@ describe('delete', () => {
     await press('Delete');
     expect(await withServiceContext(platform, loadTotals)).toEqual({
       batchCount: 0,
-      jarsLeftCount: 0,
+      jarCount: 0,
     });
   });
 

@@ -179,7 +179,7 @@ test('warns that Replace cannot add a photo to a batch that has six', async () =
   const seed = (serviceContext) => storeBatchRecords(serviceContext, { batch, photos });
   ({ platform } = await renderApp({ seed, route: ['Import'] }));
   await openFile();
-  expect(await screen.findByText('To add another photo, delete one first.')).toBeOnTheScreen();
+  expect(await screen.findByText(/Some received photos are left out/)).toBeOnTheScreen();
 });
 
 describe('ImportScreen with a duplicate', () => {

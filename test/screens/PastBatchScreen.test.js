@@ -87,14 +87,14 @@ test('choosing a food keeps a typed name', async () => {
 
 test('clearing the food clears the name that it filled in', async () => {
   await chooseApplesauce();
-  await press('Delete: Applesauce');
+  await press('Clear the chosen food');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
 
 test('stores no recipe after the food is cleared', async () => {
   await fillForm();
   await chooseApplesauce();
-  await press('Delete: Applesauce');
+  await press('Clear the chosen food');
   await press(SAVE_LABEL);
   const { batches } = await withServiceContext(platform, loadJournalPage);
   expect(batches).toMatchObject([{ name: "Gran's chutney", recipeId: null }]);

@@ -30,7 +30,7 @@ export default function BackupDialog({ backupFile, isSharing, progress, onShare,
   return (
     <Dialog
       title={resultTitle}
-      message={t(backupFile.isRestorable ? 'backup.readyBody' : 'databaseError.unreadable')}
+      message={t(backupFile.isRestorable ? 'backup.readyBody' : 'backup.damagedBody')}
       actions={actions}
       onClose={onCancel}
     >
