@@ -97,8 +97,8 @@ export default function PantryScreen({ navigation, route }) {
     [navigation, todayMs],
   );
 
-  const searchLabel = page?.jarCount
-    ? t('pantry.searchJars', { count: page.jarCount })
+  const searchLabel = page?.jarsLeftCount
+    ? t('pantry.searchJars', { count: page.jarsLeftCount })
     : t('pantry.search');
   const [lastUsedItem] = undoStack;
   const actionBar = lastUsedItem && (

@@ -14,7 +14,7 @@ const MAX_SUGGESTED_LOCATIONS = 8;
 
 /**
  * Resolves with the first `limit` items that match `filter` and `query`. `matchingJarCount` sums
- * the matches of all pages, and `jarCount` the whole pantry.
+ * the matches of all pages, and `jarsLeftCount` the whole pantry.
  */
 export function loadPantryPage(
   { database, platform },
@@ -27,7 +27,7 @@ export function loadPantryPage(
       pantryItems: page.records,
       hasMore: page.hasMore,
       matchingJarCount: await countJarsLeft(connection, criteria),
-      jarCount: await countJarsLeft(connection),
+      jarsLeftCount: await countJarsLeft(connection),
     };
   });
 }

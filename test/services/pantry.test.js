@@ -63,7 +63,7 @@ describe('loadPantryPage', () => {
     expect(await loadPantryPage(serviceContext, { query: 'jam', limit: 1 })).toMatchObject({
       hasMore: true,
       matchingJarCount: 5,
-      jarCount: 9,
+      jarsLeftCount: 9,
     });
   });
 });
