@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+const READ_CHUNK_BYTES = 4 * 1024 * 1024;
+
 function createParentDirectory(file) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -11,12 +13,26 @@ function createEmptyFile(uri) {
   return file;
 }
 
+// On Android, File.bytes() holds the file twice in the Java heap, which a large backup exceeds.
+async function readBytes(uri) {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    const bytes = new Uint8Array(handle.size);
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+      bytes.set(handle.readBytes(READ_CHUNK_BYTES), offset);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFiles() {
   return {
     documentDirectoryUri: Paths.document.uri,
     cacheDirectoryUri: Paths.cache.uri,
 
-    readBytes: async (uri) => new File(uri).bytes(),
+    readBytes,
     readText: async (uri) => new File(uri).text(),
     readBase64: async (uri) => new File(uri).base64(),
 

@@ -22,6 +22,12 @@ describe.each([
     expect([...(await files.readBytes(uri))]).toEqual([0, 255]);
   });
 
+  test('reads a file of several chunks in order', async () => {
+    const expectedBytes = new Uint8Array(9_000_000).map((_byte, index) => index % 251);
+    await files.writeBytes(uri, expectedBytes);
+    expect(Buffer.compare(await files.readBytes(uri), expectedBytes)).toBe(0);
+  });
+
   test('replaces the contents of an existing file', async () => {
     await files.writeText(uri, 'a longer text');
     await files.writeText(uri, 'Pêche');
