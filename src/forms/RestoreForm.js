@@ -14,7 +14,8 @@ import useFileSizeFormatter from '../hooks/useFileSizeFormatter';
 import useFormatters from '../hooks/useFormatters';
 import usePlatform from '../hooks/usePlatform';
 import useSaveAction from '../hooks/useSaveAction';
-import { deletePickedCopy, readBackup } from '../services/backup/readBackup';
+import { readBackup } from '../services/backup/readBackup';
+import { deletePickedCopy } from '../services/pickedFiles';
 
 /**
  * Picks and previews a backup, then calls `onRestore({ backup, onProgress })` after a confirmation.

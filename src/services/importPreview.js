@@ -6,6 +6,7 @@ import { findProcessShortfall } from '../domain/processShortfall';
 import { getBatch } from '../storage/batchRepository';
 import { getPantryItemByBatchId } from '../storage/pantryItemRepository';
 import { listPhotos } from '../storage/photoRepository';
+import { deletePickedCopy } from './pickedFiles';
 
 // A received photo is untrusted. Encoding it again proves that it decodes, bounds its size and
 // drops its metadata. Resolves with null if it does not decode.
@@ -58,6 +59,10 @@ export async function previewBatchFile(serviceContext) {
   const { documentPicker, files } = serviceContext.platform;
   const file = await documentPicker.pickFile();
   if (!file) return null;
-  if (file.sizeBytes > MAX_BATCH_FILE_BYTES) return { errorCode: 'tooLarge' };
-  return previewBatchText(serviceContext, { text: await files.readText(file.uri) });
+  try {
+    if (file.sizeBytes > MAX_BATCH_FILE_BYTES) return { errorCode: 'tooLarge' };
+    return await previewBatchText(serviceContext, { text: await files.readText(file.uri) });
+  } finally {
+    await deletePickedCopy(serviceContext, file);
+  }
 }

@@ -36,9 +36,9 @@ describe('previewBatchFile', () => {
     expect((await readBatchRecords(serviceContext, batchFile.batch.id)).batch).toBeNull();
   });
 
-  test('leaves no photo file', async () => {
+  test('leaves no file', async () => {
     await previewFile();
-    expect(platform.files.listAllUris().filter((uri) => uri.endsWith('.jpg'))).toEqual([]);
+    expect(platform.files.listAllUris()).toEqual([]);
   });
 
   test('reports a stored batch with the same id', async () => {
