@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import useFormatters from '../../hooks/useFormatters';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
 import { FOOD_LEVEL_Y, JAR_HEIGHT, RIM_Y } from '../artwork/jarGeometry';
@@ -16,9 +17,10 @@ const DIMENSION_LINE = `M68 ${RIM_Y}H78M73 ${RIM_Y}V${FOOD_LEVEL_Y}M68 ${FOOD_LE
 export default function HeadspaceCard({ recipe }) {
   const { colors, isRtl } = useTheme();
   const { formatQuantityParts } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { text, metricText } = formatQuantityParts({ amount: recipe.headspaceIn, unit: 'in' });
   return (
-    <Card style={styles.card}>
+    <Card style={!isLargeText && styles.row}>
       <View aria-hidden style={isRtl && styles.mirrored}>
         <Svg width={DRAWING_WIDTH} height={JAR_HEIGHT}>
           <JarShapes artwork={recipe.artwork} />
@@ -26,7 +28,7 @@ export default function HeadspaceCard({ recipe }) {
           <Path d={DIMENSION_LINE} stroke={colors.primary} strokeWidth={2} strokeLinecap="round" />
         </Svg>
       </View>
-      <View style={styles.text}>
+      <View style={!isLargeText && styles.text}>
         <AppText variant="headline">{text}</AppText>
         {metricText && <AppText variant="bodyStrong">{metricText}</AppText>}
         <RichText i18nKey="recipeDetail.headspace" color="secondaryText" />
@@ -36,7 +38,7 @@ export default function HeadspaceCard({ recipe }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.gap },
+  row: { flexDirection: 'row', gap: spacing.gap },
   mirrored: { transform: [{ scaleX: -1 }] },
   text: { flex: 1 },
 });
