@@ -13,6 +13,18 @@ const languageTags = readdirSync(path.join(__dirname, 'src/i18n/locales'))
   .filter((fileName) => fileName.endsWith('.json'))
   .map((fileName) => path.basename(fileName, '.json'));
 
+// iOS shows these in its permission prompts. Android writes its own.
+function getNativeStrings(languageTag) {
+  const strings = require(`./src/i18n/locales/${languageTag}.json`);
+  return {
+    ios: {
+      NSCameraUsageDescription: strings.permissions.camera,
+      NSLocationWhenInUseUsageDescription: strings.permissions.location,
+      NSPhotoLibraryUsageDescription: strings.permissions.photos,
+    },
+  };
+}
+
 module.exports = {
   name: 'Jarful',
   slug: 'jarful',
@@ -21,6 +33,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
+  locales: Object.fromEntries(languageTags.map((tag) => [tag, getNativeStrings(tag)])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

@@ -5,7 +5,6 @@ export const JAR_VOLUMES_ML = { halfPint: 237, pint: 473, quart: 946 };
 // Spoons use the metric measuring spoon sizes, which are 1.4% larger than the US ones.
 const CONVERSIONS = {
   in: { unit: 'cm', factor: 2.54 },
-  oz: { unit: 'g', factor: 28.3495 },
   lb: { unit: 'g', factor: 453.592 },
   tsp: { unit: 'ml', factor: 5 },
   tbsp: { unit: 'ml', factor: 15 },

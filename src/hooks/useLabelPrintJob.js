@@ -5,14 +5,11 @@ import { getSheetLayout } from '../domain/labelSheetLayout';
 import { useTheme } from '../theme';
 import useFormatters from './useFormatters';
 
-// Without these marks, Arabic text around the lot 270814-2 displays it as 2-270814.
-const isolateDirection = (text) => `\u2068${text}\u2069`;
-
 /** Returns the printJob of services/labels.js. Each of `batches` has a `copyCount`. */
 export default function useLabelPrintJob({ batches, fields, sheet, firstPositionIndex }) {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
-  const { formatLongDate, locale } = useFormatters();
+  const { formatLongDate, formatLot, locale } = useFormatters();
 
   function createLabel({ name, date, bestBy, lot, recipeId }) {
     return {
@@ -20,7 +17,7 @@ export default function useLabelPrintJob({ batches, fields, sheet, firstPosition
       details: [
         fields.date && t('batch.cannedOn', { date: formatLongDate(date) }),
         fields.bestBy && t('pantry.bestBy', { date: formatLongDate(bestBy) }),
-        fields.lot && lot && t('batch.lotValue', { lot: isRtl ? isolateDirection(lot) : lot }),
+        fields.lot && lot && formatLot(lot),
       ].filter(Boolean),
       accentColor: getRecipe(recipeId)?.artwork.pieceColor ?? LABEL_STYLE.defaultAccentColor,
     };

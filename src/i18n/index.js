@@ -1,7 +1,8 @@
 // Hermes lacks Intl.PluralRules, and without it i18next silently uses English plural rules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { DEFAULT_LANGUAGE_TAG, getLanguage } from './languages';
+import { DEFAULT_LANGUAGE_TAG } from './languages';
+import { localeModules } from './localeModules';
 
 const NAMESPACE = 'translation';
 
@@ -12,7 +13,7 @@ i18n.init({
   fallbackLng: DEFAULT_LANGUAGE_TAG,
   load: 'currentOnly',
   resources: {
-    [DEFAULT_LANGUAGE_TAG]: { [NAMESPACE]: getLanguage(DEFAULT_LANGUAGE_TAG).getStrings() },
+    [DEFAULT_LANGUAGE_TAG]: { [NAMESPACE]: localeModules[DEFAULT_LANGUAGE_TAG]() },
   },
   initAsync: false,
   interpolation: { escapeValue: false },
@@ -23,7 +24,7 @@ export function activateLanguage(languageTag) {
     return;
   }
   if (!i18n.hasResourceBundle(languageTag, NAMESPACE)) {
-    i18n.addResourceBundle(languageTag, NAMESPACE, getLanguage(languageTag).getStrings());
+    i18n.addResourceBundle(languageTag, NAMESPACE, localeModules[languageTag]());
   }
   i18n.changeLanguage(languageTag);
 }

@@ -1,5 +1,6 @@
 import { convertFeetToMeters } from '../domain/altitude';
 import { convertToMetric, getBracketLimitM, JAR_VOLUMES_ML } from '../domain/metric';
+import { isolateLeftToRight, LEFT_TO_RIGHT_MARK, RIGHT_TO_LEFT_MARK } from './bidi';
 
 const FRACTION_GLYPHS = {
   0.13: '⅛',
@@ -12,9 +13,7 @@ const FRACTION_GLYPHS = {
 };
 
 const NO_BREAK_SPACE = '\u00a0';
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
-const LEFT_TO_RIGHT_DASH = '\u200e–\u200e';
+const LEFT_TO_RIGHT_DASH = `${LEFT_TO_RIGHT_MARK}–${LEFT_TO_RIGHT_MARK}`;
 
 export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl }) {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
@@ -22,8 +21,7 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
 
   const formatNumber = (number) => numberFormat.format(number);
 
-  const isolateLeftToRight = (text) =>
-    isRtl ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text;
+  const isolateAmount = (text) => (isRtl ? isolateLeftToRight(text) : text);
 
   function formatFraction(number) {
     const wholeNumber = Math.floor(number);
@@ -31,7 +29,7 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
     if (!glyph) {
       return formatNumber(number);
     }
-    return wholeNumber === 0 ? glyph : isolateLeftToRight(formatNumber(wholeNumber) + glyph);
+    return wholeNumber === 0 ? glyph : isolateAmount(formatNumber(wholeNumber) + glyph);
   }
 
   function formatMeasure({ amount, maxAmount, unit }, formatAmount = formatNumber) {
@@ -39,7 +37,7 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
     const amountText =
       maxAmount === undefined
         ? formatAmount(amount)
-        : isolateLeftToRight(formatAmount(amount) + dash + formatAmount(maxAmount));
+        : isolateAmount(formatAmount(amount) + dash + formatAmount(maxAmount));
     if (unit === 'count') {
       return amountText;
     }
@@ -60,7 +58,11 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
     };
   }
 
-  const joinParts = ({ text, metricText }) => (metricText ? `${text} (${metricText})` : text);
+  function joinParts({ text, metricText }) {
+    if (!metricText) return text;
+    // Without the mark, a Latin unit such as psi joins the parenthesis and leaves its own number.
+    return `${text}${isRtl ? RIGHT_TO_LEFT_MARK : ''} (${metricText})`;
+  }
 
   const formatQuantity = (quantity) => joinParts(formatQuantityParts(quantity));
 

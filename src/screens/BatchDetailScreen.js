@@ -20,17 +20,17 @@ import { findProcessShortfall } from '../domain/processShortfall';
 import BatchPhotosEditor from '../forms/BatchPhotosEditor';
 import FormTextField from '../forms/FormTextField';
 import useBatchNotesForm from '../hooks/useBatchNotesForm';
+import useFormatters from '../hooks/useFormatters';
 import useJarsLeftText from '../hooks/useJarsLeftText';
 import useServiceContext from '../hooks/useServiceContext';
 import { loadBatchDetail, removeBatch } from '../services/journal';
 
 function BatchActionList({ batchId, pantryItem, openScreen }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const serviceContext = useServiceContext();
   const [shouldDeletePantryItem, setShouldDeletePantryItem] = useState(false);
-  const pantryDetail = [useJarsLeftText(pantryItem), pantryItem?.location]
-    .filter(Boolean)
-    .join(' · ');
+  const pantryDetail = joinDetails([useJarsLeftText(pantryItem), pantryItem?.location]);
 
   return (
     <Card isFlush>

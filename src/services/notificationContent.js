@@ -1,6 +1,6 @@
 import i18n from '../i18n';
 import { getFormatLocale } from '../i18n/deviceLocale';
-import { createTimeFormatters } from '../i18n/timeFormatters';
+import { createFormatters } from '../i18n/formatters';
 
 const getSealCheckRoute = (batchId) => ({ name: 'SealCheck', params: { batchId } });
 
@@ -20,9 +20,9 @@ const CONTENT_GETTERS = {
     body: i18n.t('sealCheck.deadline', { deadline: formatDateTime(deadlineAt) }),
     route: getSealCheckRoute(batchId),
   }),
-  reminder: ({ bestBy, names }, { formatDate }) => ({
+  reminder: ({ bestBy, names }, { formatDate, joinDetails }) => ({
     title: i18n.t('notifications.reminder', { date: formatDate(bestBy) }),
-    body: names.join(' · '),
+    body: joinDetails(names),
     route: { name: 'Pantry', params: { filter: 'useSoon' } },
   }),
 };
@@ -32,7 +32,7 @@ export function createNotifications({ localization }, entries) {
   // Most writes change no notification, and Intl objects are slow to construct.
   if (entries.length === 0) return [];
   const locale = getFormatLocale(i18n.language, localization.getLocales());
-  const formatters = createTimeFormatters({ locale, t: i18n.t });
+  const formatters = createFormatters({ locale });
 
   return entries.map((entry) => ({
     id: entry.id,

@@ -1,4 +1,5 @@
 const geoidGrid = require('../../src/domain/geoidGrid.json');
+const finnish = require('../../src/i18n/locales/fi.json');
 const { expect, loadSampleData, openApp, test } = require('./support');
 
 // Each marker is a string literal that identifies one module in a minified bundle.
@@ -8,6 +9,7 @@ const MODULE_MARKERS = {
   zod: 'Asynchronous transform encountered',
   qrcode: 'too big to be stored in a QR Code',
   geoidGrid: geoidGrid.rows[90],
+  otherLanguage: finnish.recipes['strawberry-jam'].name,
 };
 
 /** Metro wraps each module in a factory function, `__d(function ...)`, that runs on first use. */
@@ -20,7 +22,7 @@ function isModuleEvaluated({ source, functions }, marker) {
   );
 }
 
-test('evaluates no large library before Home except i18next', async ({ page }) => {
+test('evaluates no large module before Home except i18next', async ({ page }) => {
   await loadSampleData(page);
   await page.goto('about:blank');
 

@@ -87,9 +87,20 @@ describe('iOS production build', () => {
 
   test('declares every language of the app', () => {
     const expectedTags = LANGUAGES.map(({ tag }) => tag);
-    expect(production.ios.infoPlist.CFBundleLocalizations).toEqual(
-      expect.arrayContaining(expectedTags),
+    expect(new Set(production.ios.infoPlist.CFBundleLocalizations)).toEqual(new Set(expectedTags));
+  });
+
+  test.each(LANGUAGES)('has every permission prompt in $tag', ({ tag }) => {
+    const promptKeys = Object.keys(production.ios.infoPlist).filter((key) =>
+      production.ios.infoPlist[key].startsWith?.('Jarful '),
     );
+    expect(Object.keys(appConfig.locales[tag].ios).sort()).toEqual(promptKeys.sort());
+  });
+
+  // Expo writes each prompt into InfoPlist.strings without escaping it.
+  test('has no quotation mark or backslash in a permission prompt', () => {
+    const prompts = Object.values(appConfig.locales).flatMap(({ ios }) => Object.values(ios));
+    expect(prompts.filter((prompt) => /["\\]/.test(prompt))).toEqual([]);
   });
 
   test('follows the system theme', () => {

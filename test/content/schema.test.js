@@ -8,8 +8,8 @@ import {
 } from '../../src/content';
 
 const UNITS = [
-  ...['in', 'lb', 'oz', 'cup', 'tbsp', 'tsp', 'pint', 'quart', 'gallon', 'fahrenheit', 'psi'],
-  ...['sec', 'min', 'hour', 'day', 'week', 'month', 'percent', 'count'],
+  ...['in', 'lb', 'cup', 'tbsp', 'tsp', 'pint', 'quart', 'gallon', 'fahrenheit', 'psi'],
+  ...['sec', 'min', 'hour', 'day', 'month', 'percent', 'count'],
 ];
 
 const string = z.string().min(1);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useSealStatus from '../../hooks/useSealStatus';
@@ -9,13 +8,12 @@ import JarSummary from '../JarSummary';
 import BatchBadges from './BatchBadges';
 
 export default function BatchRow({ batch, onPress }) {
-  const { t } = useTranslation();
-  const { formatJarCount, formatMonthDay } = useFormatters();
+  const { formatJarCount, formatLot, formatMonthDay, joinDetails } = useFormatters();
   const sealStatus = useSealStatus(batch);
   const details = [
     formatMonthDay(batch.date),
     formatJarCount(batch.jarCount, batch.jarSize),
-    batch.lot && t('batch.lotValue', { lot: batch.lot }),
+    batch.lot && formatLot(batch.lot),
   ];
 
   return (
@@ -23,7 +21,7 @@ export default function BatchRow({ batch, onPress }) {
       <JarSummary
         recipeId={batch.recipeId}
         title={batch.name}
-        detail={details.filter(Boolean).join(' · ')}
+        detail={joinDetails(details)}
         style={styles.summary}
       >
         <BatchBadges sealStatus={sealStatus} origin={batch.origin} />

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMethod } from '../../domain/processSchedule';
+import useFormatters from '../../hooks/useFormatters';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
@@ -13,6 +14,7 @@ import RecipeBadges from './RecipeBadges';
 
 function RecipeRow({ recipe, onSelect }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const isLargeText = useIsLargeText();
   return (
     <Card
@@ -24,7 +26,7 @@ function RecipeRow({ recipe, onSelect }) {
       <View style={styles.text}>
         <AppText variant="cardTitle">{t(recipe.name)}</AppText>
         <AppText variant="detail" color="secondaryText" style={styles.jarSizes}>
-          {recipe.jarSizes.map((jarSize) => t(`common.jarSizes.${jarSize}`)).join(' · ')}
+          {joinDetails(recipe.jarSizes.map((jarSize) => t(`common.jarSizes.${jarSize}`)))}
         </AppText>
         <RecipeBadges recipe={recipe} />
       </View>

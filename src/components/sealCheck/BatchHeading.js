@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
@@ -7,14 +6,13 @@ import Badge from '../Badge';
 
 /** Shows the lot too, which tells apart two loads of one food that cool side by side. */
 export default function BatchHeading({ batch }) {
-  const { t } = useTranslation();
-  const { formatJarCount } = useFormatters();
+  const { formatJarCount, formatLot, joinDetails } = useFormatters();
   return (
     <View style={styles.row}>
       <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.title}>
-        {`${batch.name} · ${formatJarCount(batch.jarCount, batch.jarSize)}`}
+        {joinDetails([batch.name, formatJarCount(batch.jarCount, batch.jarSize)])}
       </AppText>
-      {batch.lot !== '' && <Badge label={t('batch.lotValue', { lot: batch.lot })} />}
+      {batch.lot !== '' && <Badge label={formatLot(batch.lot)} />}
     </View>
   );
 }

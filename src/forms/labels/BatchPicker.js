@@ -18,7 +18,7 @@ import { loadJournalPage } from '../../services/journal';
 /** A searchable, paged list of all batches. `onClose` receives the ids of the ticked ones. */
 export default function BatchPicker({ initialBatchIds, onClose }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
+  const { formatLot, formatMonth } = useFormatters();
   const formatBatchSummary = useBatchSummary();
   const [batchIds, setBatchIds] = useState(initialBatchIds);
   const [query, setQuery] = useState('');
@@ -34,7 +34,7 @@ export default function BatchPicker({ initialBatchIds, onClose }) {
   const renderBatch = (batch) => (
     <CheckboxRow
       label={batch.name}
-      detail={[formatBatchSummary(batch), batch.lot && t('batch.lotValue', { lot: batch.lot })]
+      detail={[formatBatchSummary(batch), batch.lot && formatLot(batch.lot)]
         .filter(Boolean)
         .join('\n')}
       artwork={<JarArtwork artwork={getRecipe(batch.recipeId)?.artwork} size={52} />}

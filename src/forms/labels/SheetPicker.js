@@ -18,7 +18,7 @@ const MM_PER_CM = 10;
 export default function SheetPicker({ sheet, onChange }) {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, joinDetails } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
   // A sheet keeps its maker's measurement system, whatever the unit setting.
@@ -33,9 +33,10 @@ export default function SheetPicker({ sheet, onChange }) {
 
   function getRowText(option) {
     const number = formatNumber(option.columnCount * option.rowCount);
+    const sizeText = joinDetails([option.paperName, formatLabelSize(option)]);
     return {
       label: option.productName ?? t('labels.plainPaper'),
-      detail: `${option.paperName} · ${formatLabelSize(option)}\n${t('labels.labelsPerSheet', { number })}`,
+      detail: `${sizeText}\n${t('labels.labelsPerSheet', { number })}`,
     };
   }
 
