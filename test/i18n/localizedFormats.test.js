@@ -4,9 +4,9 @@ import { activateLanguage } from '../../src/i18n';
 import { createFormatters } from '../../src/i18n/formatters';
 import { LANGUAGES } from '../../src/i18n/languages';
 
-function createLanguageFormatters(languageTag) {
+function createLanguageFormatters(languageTag, unit = 'ft') {
   activateLanguage(languageTag);
-  return createFormatters({ unit: 'ft' });
+  return createFormatters({ unit });
 }
 
 describe.each(LANGUAGES)('$tag', ({ tag }) => {
@@ -45,4 +45,22 @@ test('isolates a range as left-to-right in Hebrew', () => {
   expect(formatAltitudeRange({ minFt: 1001, maxFt: 3000 })).toContain(
     '\u20661,001\u200e–\u200e3,000\u2069',
   );
+});
+
+test('isolates the direction of a lot in Arabic', () => {
+  const { formatLot } = createLanguageFormatters('ar');
+
+  expect(formatLot('270814-2')).toContain('\u2068270814-2\u2069');
+});
+
+test('joins details with a comma in Persian, where a middle dot looks like zero', () => {
+  const { joinDetails } = createLanguageFormatters('fa');
+
+  expect(joinDetails(['۷', '۱۳'])).toBe('۷، ۱۳');
+});
+
+test('separates a Latin unit from its metric parenthesis in Hebrew', () => {
+  const { formatPressure } = createLanguageFormatters('he', 'm');
+
+  expect(formatPressure(12)).toContain('\u200f (');
 });
