@@ -23,7 +23,7 @@ export default function NotificationToast({ notifier }) {
 
   return createPortal(
     <aside className="notification" aria-label="Notification">
-      <button type="button" onClick={handleClick}>
+      <button type="button" dir="auto" onClick={handleClick}>
         <strong>{notification.title}</strong>
         {notification.body}
       </button>

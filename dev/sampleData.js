@@ -4,6 +4,8 @@ import { getRecipe } from '../src/content';
 import { toCalendarDate } from '../src/domain/calendarDate';
 import { createPantryItem } from '../src/domain/pantryItem';
 import { getProcessSchedule } from '../src/domain/processSchedule';
+import i18n from '../src/i18n';
+import { applyLanguageSetting } from '../src/services/language';
 import { addPhotos } from '../src/services/photos';
 import { saveSettingsChanges } from '../src/services/settings';
 import { getBatch, insertBatch } from '../src/storage/batchRepository';
@@ -16,7 +18,7 @@ const CANNER = { altitudeFt: 2500, gauge: 'dial' };
 const SHELF_LIFE_MONTHS = 12;
 
 function createSampleBatch(sample, sampleIndex, nowMs) {
-  const { recipeId, name, jarSize, jarCount, notes = '', origin = 'local' } = sample;
+  const { recipeId, jarSize, jarCount, notes = '', origin = 'local' } = sample;
   const recipe = getRecipe(recipeId);
   const [pack] = recipe.packs;
   const { method, processMinutes, psi } = getProcessSchedule({ recipe, pack, jarSize, ...CANNER });
@@ -25,7 +27,7 @@ function createSampleBatch(sample, sampleIndex, nowMs) {
     // Fixed ids keep a second load from adding the batches again.
     id: `5a3b1e00-0000-4000-8000-${String(sampleIndex).padStart(12, '0')}`,
     recipeId,
-    name,
+    name: i18n.t(recipe.name),
     date: toCalendarDate(finishedAt),
     pack,
     jarSize,
@@ -79,6 +81,8 @@ async function addSamplePhotos(serviceContext, batch, photoCount) {
 export async function loadSampleData(serviceContext) {
   const { database, platform } = serviceContext;
   const nowMs = platform.clock.getNowMs();
+  // A batch stores its name in the language that is active when it is saved.
+  applyLanguageSetting(platform, null);
 
   for (const [sampleIndex, sample] of samples.entries()) {
     const batch = createSampleBatch(sample, sampleIndex, nowMs);

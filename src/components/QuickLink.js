@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import useContentWidth from '../hooks/useContentWidth';
 import useIsLargeText from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import AppText from './AppText';
 import Card from './Card';
 import IconTile from './IconTile';
 
+// Below this content width, a long one-word title in the card title size breaks inside the word.
+const MIN_WIDTH_FOR_CARD_TITLE = 320;
+
 export default function QuickLink({ icon, title, detail, onPress }) {
   const flexBasis = useIsLargeText() ? '100%' : '40%';
+  const titleVariant = useContentWidth() < MIN_WIDTH_FOR_CARD_TITLE ? 'bodyStrong' : 'cardTitle';
   return (
     <Card
       aria-label={title}
@@ -16,7 +21,7 @@ export default function QuickLink({ icon, title, detail, onPress }) {
     >
       <IconTile icon={icon} />
       <View>
-        <AppText variant="cardTitle">{title}</AppText>
+        <AppText variant={titleVariant}>{title}</AppText>
         <AppText variant="detail" color="secondaryText" style={styles.detail}>
           {detail}
         </AppText>

@@ -13,7 +13,9 @@ const FRACTION_GLYPHS = {
 };
 
 const NO_BREAK_SPACE = '\u00a0';
-const LEFT_TO_RIGHT_DASH = `${LEFT_TO_RIGHT_MARK}–${LEFT_TO_RIGHT_MARK}`;
+const WORD_JOINER = '\u2060';
+// A left-to-right range that wraps inside right-to-left text reads as two unrelated numbers.
+const LEFT_TO_RIGHT_DASH = `${LEFT_TO_RIGHT_MARK}–${WORD_JOINER}${LEFT_TO_RIGHT_MARK}`;
 
 export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl }) {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
@@ -46,7 +48,8 @@ export function createQuantityFormatters({ locale, unit: altitudeUnit, t, isRtl 
       amount: amountText,
       count: Math.max(1, maxAmount ?? amount),
     });
-    return text.replace(' ', NO_BREAK_SPACE);
+    // A range that cannot wrap at its dash must wrap before its unit to fit a table column.
+    return text.includes(WORD_JOINER) ? text : text.replace(' ', NO_BREAK_SPACE);
   }
 
   /** Returns `{ text, metricText }`; `metricText` is null in feet and for units such as minutes. */

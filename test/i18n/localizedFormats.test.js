@@ -43,7 +43,7 @@ test('isolates a range as left-to-right in Hebrew', () => {
   const { formatAltitudeRange } = createLanguageFormatters('he');
 
   expect(formatAltitudeRange({ minFt: 1001, maxFt: 3000 })).toContain(
-    '\u20661,001\u200e–\u200e3,000\u2069',
+    '\u20661,001\u200e–\u2060\u200e3,000\u2069',
   );
 });
 

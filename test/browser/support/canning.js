@@ -13,10 +13,14 @@ function getTextPattern(languageTag, key) {
   const sources = Object.keys(group)
     .filter((candidate) => candidate.split('_')[0] === name)
     .map((candidate) =>
-      group[candidate].replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{.+?}}/g, '.+'),
+      group[candidate]
+        .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
+        .replace(/{{.+?}}/g, '.+')
+        .replace(/\s/g, '\\s'),
     );
   if (sources.length === 0) throw new Error(`Locale ${languageTag} has no key ${key}`);
-  return new RegExp(`^(${sources.join('|')})`);
+  // An accessible name can go on with other text, but "Weiter" must not match "Weitere Optionen".
+  return new RegExp(`^(${sources.join('|')})(?![a-z])`);
 }
 
 /**
@@ -43,7 +47,7 @@ async function completeCanningFlow(
   }
 
   await getControl('home.recipes').click();
-  await getControl(`recipes.${recipeId}.name`).click();
+  await getControl(`recipes.${recipeId}.name`).first().click();
   await getControl('session.start').click();
 
   await getControl('common.continue').waitFor();
