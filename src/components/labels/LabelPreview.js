@@ -5,7 +5,7 @@ import { radii } from '../../theme';
 /** One label as it prints, at `scale` dp per point. */
 export default function LabelPreview({ label, sheetLayout, scale }) {
   const { name, details, accentColor } = label;
-  const { labelWidth, labelHeight, isRound } = sheetLayout;
+  const { labelWidth, labelHeight, isRound, isRtl } = sheetLayout;
   const { accentBox, textBox, dividerMargin } = getLabelFrame(sheetLayout);
   const { nameFontSize, detailFontSize } = fitLabelFontSizes(label, sheetLayout);
 
@@ -18,6 +18,7 @@ export default function LabelPreview({ label, sheetLayout, scale }) {
       style={[
         scaleLengths({ fontSize, lineHeight: fontSize * LABEL_STYLE.lineHeight }),
         { color: LABEL_STYLE.inkColor, textAlign: isRound ? 'center' : 'left' },
+        { writingDirection: isRtl ? 'rtl' : 'ltr' },
         style,
       ]}
     >
