@@ -4,13 +4,11 @@ import {
   selectPhotosToAdd,
 } from '../domain/batchImport';
 import { countSealedJars, getSealResults } from '../domain/batchPayload';
-import { createPantryItem } from '../domain/pantryItem';
 import { getBatch, insertBatch, updateBatch } from '../storage/batchRepository';
 import { saveJarSeals } from '../storage/jarSealRepository';
-import { getPantryItemByBatchId, insertPantryItem } from '../storage/pantryItemRepository';
 import { getPhoto, listPhotos } from '../storage/photoRepository';
-import { getSettings } from '../storage/settingsRepository';
 import { deleteOrphanedPhotos } from './orphanedPhotos';
+import { addBatchToPantry } from './pantry';
 import { insertBase64Photo } from './photos';
 
 async function saveBatch(connection, batchId, payload) {
@@ -33,15 +31,6 @@ async function addNewPhotos(serviceContext, connection, batchId, payload) {
   }
 }
 
-async function addPantryItem({ platform }, connection, { batchId, jarsLeft, location }) {
-  if (jarsLeft === 0 || (await getPantryItemByBatchId(connection, batchId))) return;
-  const id = platform.ids.createUuid();
-  const batch = await getBatch(connection, batchId);
-  const { shelfLifeMonths } = await getSettings(connection);
-  const pantryItem = createPantryItem({ id, batch, jarsLeft, location, shelfLifeMonths });
-  await insertPantryItem(connection, pantryItem);
-}
-
 /**
  * Saves the `payload` of a preview in one transaction and resolves with the batch's id. A batch
  * with the same id is replaced, unless `shouldKeepBoth` gives the imported one a new id.
@@ -57,7 +46,7 @@ export async function importBatch(
       await saveBatch(connection, batchId, payload);
       if (shouldAddToPantry) {
         const jarsLeft = countSealedJars(payload);
-        await addPantryItem(serviceContext, connection, { batchId, jarsLeft, location });
+        await addBatchToPantry(serviceContext, connection, { batchId, jarsLeft, location });
       }
       await addNewPhotos(serviceContext, connection, batchId, payload);
     });

@@ -1,12 +1,17 @@
 import { getLatestSoonDate } from '../domain/bestBy';
 import { PAGE_SIZE } from '../domain/paging';
+import { createPantryItem } from '../domain/pantryItem';
+import { getBatch } from '../storage/batchRepository';
 import {
   adjustJarsLeft,
   deletePantryItem,
   getPantryItem,
+  getPantryItemByBatchId,
+  insertPantryItem,
   updatePantryItem,
 } from '../storage/pantryItemRepository';
 import { countJarsLeft, getPantryPage, listLocations } from '../storage/pantryQueries';
+import { getSettings } from '../storage/settingsRepository';
 
 export const PANTRY_FILTERS = ['onShelf', 'useSoon', 'empty'];
 
@@ -39,6 +44,19 @@ export function loadLocations({ database }) {
 /** Resolves with null once the item is deleted. */
 export function loadPantryItem({ database }, { pantryItemId }) {
   return database.read((connection) => getPantryItem(connection, pantryItemId));
+}
+
+/**
+ * Creates the pantry item of a batch, inside the caller's `database.write` task. Does nothing if
+ * `jarsLeft` is 0 or the batch already has an item.
+ */
+export async function addBatchToPantry({ platform }, connection, { batchId, jarsLeft, location }) {
+  if (jarsLeft === 0 || (await getPantryItemByBatchId(connection, batchId))) return;
+  const id = platform.ids.createUuid();
+  const batch = await getBatch(connection, batchId);
+  const { shelfLifeMonths } = await getSettings(connection);
+  const pantryItem = createPantryItem({ id, batch, jarsLeft, location, shelfLifeMonths });
+  await insertPantryItem(connection, pantryItem);
 }
 
 /** Resolves with the updated item, or with null if it had no jar left. */

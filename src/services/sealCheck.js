@@ -1,9 +1,8 @@
-import { createPantryItem } from '../domain/pantryItem';
 import { countSeals } from '../domain/sealCheck';
 import { getBatch, updateBatch } from '../storage/batchRepository';
 import { listJarSeals, saveJarSeals } from '../storage/jarSealRepository';
-import { getPantryItemByBatchId, insertPantryItem } from '../storage/pantryItemRepository';
-import { getSettings } from '../storage/settingsRepository';
+import { getPantryItemByBatchId } from '../storage/pantryItemRepository';
+import { addBatchToPantry } from './pantry';
 
 /** Resolves with `{ batch, seals, pantryItem }`. `batch` is null if it was deleted. */
 export function loadSealCheck({ database }, batchId) {
@@ -18,8 +17,8 @@ export function loadSealCheck({ database }, batchId) {
  * Records `seals` (one boolean per jar) and adds the sealed jars to the pantry.
  * Changes nothing for a batch that is already checked or was deleted.
  */
-export function saveSealCheck({ database, platform }, { batchId, seals, location }) {
-  return database.write(async (connection) => {
+export function saveSealCheck(serviceContext, { batchId, seals, location }) {
+  return serviceContext.database.write(async (connection) => {
     const batch = await getBatch(connection, batchId);
     if (batch?.sealState !== 'pending') return;
 
@@ -32,13 +31,10 @@ export function saveSealCheck({ database, platform }, { batchId, seals, location
 
     await saveJarSeals(connection, batchId, seals);
     await updateBatch(connection, batchId, { sealState: 'checked' });
-    if (sealedCount === 0) return;
-
-    const { shelfLifeMonths } = await getSettings(connection);
-    const id = platform.ids.createUuid();
-    await insertPantryItem(
-      connection,
-      createPantryItem({ id, batch, jarsLeft: sealedCount, location, shelfLifeMonths }),
-    );
+    await addBatchToPantry(serviceContext, connection, {
+      batchId,
+      jarsLeft: sealedCount,
+      location,
+    });
   });
 }
