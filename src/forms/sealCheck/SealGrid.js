@@ -1,17 +1,18 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { toggleSeal } from '../../domain/sealCheck';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import usePlatform from '../../hooks/usePlatform';
 import { sizes } from '../../theme';
 import SealTile from './SealTile';
 
-const LARGE_FONT_SCALE = 1.3;
 const CELL_PADDING = 5;
 
 export default function SealGrid({ seals, artwork, onChange }) {
   const { haptics } = usePlatform();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const maxColumnCount = width >= sizes.maxContentWidth ? 5 : 3;
-  const columnCount = fontScale >= LARGE_FONT_SCALE ? maxColumnCount - 1 : maxColumnCount;
+  const columnCount = isLargeText ? maxColumnCount - 1 : maxColumnCount;
 
   function handleTilePress(jarIndex) {
     haptics.playSelection();
