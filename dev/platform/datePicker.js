@@ -1,4 +1,4 @@
-function DatePickerView({ value, minimumDate, maximumDate, isDark, label, onChange, onDismiss }) {
+function DatePickerView({ value, maximumDate, isDark, label, onChange, onDismiss }) {
   return (
     <input
       type="date"
@@ -7,8 +7,8 @@ function DatePickerView({ value, minimumDate, maximumDate, isDark, label, onChan
       aria-label={label}
       required
       defaultValue={value}
-      // The default bounds reject a year that is only partly typed.
-      min={minimumDate ?? '1000-01-01'}
+      // These bounds reject a year that is only partly typed.
+      min="1000-01-01"
       max={maximumDate ?? '9999-12-31'}
       onChange={({ target }) => target.validity.valid && onChange(target.value)}
       onKeyDown={({ key }) => key === 'Escape' && onDismiss()}

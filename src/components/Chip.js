@@ -4,13 +4,12 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A toggle when `isSelected` is given, otherwise a plain button. */
 export default function Chip({ label, isSelected, onPress }) {
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role="checkbox"
       aria-label={label}
       aria-checked={isSelected}
       style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.muted }]}

@@ -8,9 +8,6 @@ export default function InputBox({
   endAccessory,
   borderColor = 'inputBorder',
   focusBorderColor = 'primary',
-  inputStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }) {
   const { colors, typography, isDark, isRtl } = useTheme();
@@ -24,16 +21,6 @@ export default function InputBox({
   const textStyle = { color: colors.text, textAlign: isRtl ? 'right' : 'left' };
   const { fontFamily, fontWeight, fontSize } = typography.bodyMedium;
 
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
-
   return (
     <View style={[styles.box, isFocused && styles.focused, boxColorStyle]}>
       {startAccessory && <View style={styles.startAccessory}>{startAccessory}</View>}
@@ -45,10 +32,9 @@ export default function InputBox({
           inputProps.multiline && styles.multiline,
           { fontFamily, fontWeight, fontSize },
           textStyle,
-          inputStyle,
         ]}
-        onFocus={handleFocus}
-        onBlur={handleBlur}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
       {endAccessory}

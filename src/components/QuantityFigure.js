@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Figure from './Figure';
 
 /** The Figure of a whole-number quantity, with its unit in small type. */
-export default function QuantityFigure({ quantity, caption, variant = 'result', style }) {
+export default function QuantityFigure({ quantity, caption, variant = 'result' }) {
   const { formatNumber, formatQuantity, formatQuantityParts } = useFormatters();
   const { text, metricText } = formatQuantityParts(quantity);
   const numberText = formatNumber(quantity.amount);
@@ -18,7 +18,6 @@ export default function QuantityFigure({ quantity, caption, variant = 'result', 
       variant={variant}
       metricText={metricText}
       caption={caption}
-      style={style}
     >
       <AppText variant="bodyStrong" style={styles.unit}>
         {prefix}

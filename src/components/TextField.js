@@ -1,10 +1,10 @@
 import Field from './Field';
 import InputBox from './InputBox';
 
-export default function TextField({ label, hint, error, style, ...inputProps }) {
+export default function TextField({ label, hint, error, ...inputProps }) {
   const errorColor = error ? 'dangerText' : undefined;
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <InputBox
         aria-label={label}
         borderColor={errorColor}

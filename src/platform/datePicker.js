@@ -4,11 +4,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { toCalendarDate } from '../domain/calendarDate';
 
-function toPickerOptions({ value, minimumDate, maximumDate, onChange, onDismiss }) {
+function toPickerOptions({ value, maximumDate, onChange, onDismiss }) {
   return {
     mode: 'date',
     value: parseISO(value),
-    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
     onValueChange: (_event, date) => onChange(toCalendarDate(date.getTime())),
     onDismiss,

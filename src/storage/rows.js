@@ -3,7 +3,7 @@
 // The repository sets the internal columns; records do not carry them.
 
 /** Converts a row, or null, to a record. Computed columns of the query are kept. */
-export function toRecord(table, row) {
+function toRecord(table, row) {
   if (!row) return null;
   const { booleanColumns = [], jsonColumns = [], internalColumns = [] } = table;
   const record = {};

@@ -19,7 +19,6 @@ test('passes calendar dates as local midnight', () => {
   render(<DatePickerView value="2027-08-14" maximumDate="2027-08-20" />);
   expect(getPickerOptions()).toMatchObject({
     value: new Date(2027, 7, 14),
-    minimumDate: undefined,
     maximumDate: new Date(2027, 7, 20),
   });
 });
