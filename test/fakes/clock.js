@@ -3,21 +3,18 @@ import { createEmitter } from './emitter';
 // 2027-08-14 10:00 local time.
 export const INITIAL_NOW_MS = new Date(2027, 7, 14, 10).getTime();
 
-/** A frozen clock. It ticks only when `advance` or `setNowMs` is called. */
+/** A frozen clock. It ticks only when `advance` is called. */
 export function createFakeClock() {
   const ticks = createEmitter();
   let nowMs = INITIAL_NOW_MS;
-
-  function setNowMs(newNowMs) {
-    nowMs = newNowMs;
-    ticks.emit();
-  }
 
   return {
     getNowMs: () => nowMs,
     subscribeToTicks: ticks.subscribe,
 
-    setNowMs,
-    advance: (durationMs) => setNowMs(nowMs + durationMs),
+    advance(durationMs) {
+      nowMs += durationMs;
+      ticks.emit();
+    },
   };
 }

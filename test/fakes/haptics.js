@@ -1,14 +1,3 @@
 export function createFakeHaptics() {
-  const playedEffects = [];
-
-  return {
-    async playSelection() {
-      playedEffects.push('selection');
-    },
-    async playSuccess() {
-      playedEffects.push('success');
-    },
-
-    playedEffects,
-  };
+  return { async playSelection() {}, async playSuccess() {} };
 }

@@ -22,9 +22,5 @@ export function createFakeLocation({ verticalDatum = 'seaLevel' } = {}) {
     setError(error) {
       getCoords = () => Promise.reject(error);
     },
-    /** Makes `getCurrentCoords` never settle. */
-    setUnresponsive() {
-      getCoords = () => new Promise(() => {});
-    },
   };
 }

@@ -10,7 +10,6 @@ export function createFakeNotifier({ clock = createFakeClock(), scheduledById = 
   const deliveries = createEmitter();
   const deliveredNotifications = [];
   let permissionStatus = 'granted';
-  let promptResult = 'granted';
   let shouldFailScheduling = false;
   let channelNames = null;
   let coldStartRoute = null;
@@ -51,7 +50,7 @@ export function createFakeNotifier({ clock = createFakeClock(), scheduledById = 
     getScheduledIds: async () => [...scheduledById.keys()],
     getPermissionStatus: async () => permissionStatus,
     async requestPermission() {
-      if (permissionStatus === 'undetermined') permissionStatus = promptResult;
+      if (permissionStatus === 'undetermined') permissionStatus = 'granted';
       return permissionStatus;
     },
     async configureChannels(names) {
@@ -69,10 +68,6 @@ export function createFakeNotifier({ clock = createFakeClock(), scheduledById = 
     subscribeToDeliveries: deliveries.subscribe,
     setPermissionStatus(status) {
       permissionStatus = status;
-    },
-    /** Sets the answer to the prompt that is shown while the status is 'undetermined'. */
-    setPromptResult(status) {
-      promptResult = status;
     },
     setShouldFailScheduling(shouldFail) {
       shouldFailScheduling = shouldFail;

@@ -15,7 +15,6 @@ export function createFakeQrScanner() {
     ScannerView,
 
     scan: scans.emit,
-    isScanning: scans.hasListeners,
     setPermissionStatus(status) {
       permissionStatus = status;
     },
