@@ -1,9 +1,9 @@
 import { importBatch } from '../../src/services/batchImport';
+import { createOnboardedContext } from '../support/createServiceContext';
 import { buildBatch, buildPantryItem } from '../support/records';
 import {
   buildBase64Photo,
   buildPayload,
-  createOnboardedContext,
   readBatchRecords,
   SIX_OF_SEVEN_SEALED,
   storeBatchRecords,

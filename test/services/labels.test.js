@@ -1,7 +1,8 @@
 import { loadLabelBatches, printLabels } from '../../src/services/labels';
+import { createOnboardedContext } from '../support/createServiceContext';
 import { buildPrintJob, buildSheetLayout } from '../support/labels';
 import { buildBatch, buildPantryItem } from '../support/records';
-import { createOnboardedContext, storeBatchRecords } from '../support/sharedBatches';
+import { storeBatchRecords } from '../support/sharedBatches';
 
 let serviceContext;
 beforeEach(async () => {

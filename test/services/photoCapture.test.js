@@ -1,9 +1,8 @@
 import { loadBatchDetail, removeBatch } from '../../src/services/journal';
 import { pickBatchPhotos, recoverPendingPhotos } from '../../src/services/photoCapture';
-import { loadSettings, saveSettingsChanges } from '../../src/services/settings';
-import { createServiceContext } from '../support/createServiceContext';
+import { loadSettings } from '../../src/services/settings';
+import { createOnboardedContext } from '../support/createServiceContext';
 import { insertBatches } from '../support/insertRecords';
-import { buildSettings } from '../support/records';
 
 const batchId = 'batch-2';
 let serviceContext;
@@ -12,8 +11,7 @@ const loadPhotos = async () => (await loadBatchDetail(serviceContext, { batchId 
 
 describe('recoverPendingPhotos after the camera was opened', () => {
   beforeEach(async () => {
-    serviceContext = await createServiceContext();
-    await saveSettingsChanges(serviceContext, buildSettings());
+    serviceContext = await createOnboardedContext();
     await insertBatches(serviceContext, [{}, {}]);
     await pickBatchPhotos(serviceContext, { batchId, source: 'camera' });
   });

@@ -1,17 +1,12 @@
 import { loadSealCheck, saveSealCheck } from '../../src/services/sealCheck';
-import { insertBatch } from '../../src/storage/batchRepository';
-import { saveSettings } from '../../src/storage/settingsRepository';
-import { createServiceContext } from '../support/createServiceContext';
-import { buildBatch, buildSettings } from '../support/records';
+import { createOnboardedContext } from '../support/createServiceContext';
+import { insertBatches } from '../support/insertRecords';
 
 let serviceContext;
 
 beforeEach(async () => {
-  serviceContext = await createServiceContext();
-  await serviceContext.database.write(async (connection) => {
-    await saveSettings(connection, buildSettings({ shelfLifeMonths: 9 }));
-    await insertBatch(connection, buildBatch({ date: '2027-08-13', jarCount: 3 }));
-  });
+  serviceContext = await createOnboardedContext({ shelfLifeMonths: 9 });
+  await insertBatches(serviceContext, [{ date: '2027-08-13', jarCount: 3 }]);
 });
 
 const saveSeals = (seals, batchId = 'batch-1') =>

@@ -8,9 +8,9 @@ import {
 import { getBatch, insertBatch } from '../../src/storage/batchRepository';
 import { listJarSeals } from '../../src/storage/jarSealRepository';
 import { insertSession } from '../../src/storage/sessionRepository';
-import { getSettings, saveSettings } from '../../src/storage/settingsRepository';
+import { getSettings } from '../../src/storage/settingsRepository';
 import { INITIAL_NOW_MS } from '../fakes/clock';
-import { createServiceContext } from '../support/createServiceContext';
+import { createOnboardedContext } from '../support/createServiceContext';
 import { buildBatch, buildSettings } from '../support/records';
 import { buildSessionAtStep, GREEN_BEAN_QUARTS, tickAllChecks } from '../support/sessions';
 
@@ -18,11 +18,8 @@ const sessionId = 'session-1';
 const RESULT = { sessionId, name: 'Green beans', jarCount: 6, lot: ' A1 ' };
 
 async function createSeededContext({ settings, session } = {}) {
-  const context = await createServiceContext();
-  await context.database.write(async (connection) => {
-    await saveSettings(connection, buildSettings(settings));
-    if (session) await insertSession(connection, session);
-  });
+  const context = await createOnboardedContext(settings);
+  if (session) await context.database.write((connection) => insertSession(connection, session));
   return context;
 }
 

@@ -1,11 +1,14 @@
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-
-// The fake clock starts at 2027-08-14 10:00 local time.
-const NOW_MS = new Date(2027, 7, 14, 10, 0).getTime();
+import { INITIAL_NOW_MS } from '../fakes/clock';
 
 /** Settings after onboarding, at 500 ft with no gauge chosen. */
 export function buildSettings(overrides) {
-  return { ...DEFAULT_SETTINGS, altitudeFt: 500, disclaimerAcceptedAt: NOW_MS, ...overrides };
+  return {
+    ...DEFAULT_SETTINGS,
+    altitudeFt: 500,
+    disclaimerAcceptedAt: INITIAL_NOW_MS,
+    ...overrides,
+  };
 }
 
 /** An active session on its first step. */
@@ -34,7 +37,7 @@ export function buildSession(overrides) {
     processEndedAt: null,
     lot: null,
     restartCount: 0,
-    startedAt: NOW_MS,
+    startedAt: INITIAL_NOW_MS,
     ...overrides,
   };
 }

@@ -4,9 +4,7 @@ import { getBatch, insertBatch } from '../../src/storage/batchRepository';
 import { listJarSeals, saveJarSeals } from '../../src/storage/jarSealRepository';
 import { getPantryItemByBatchId, insertPantryItem } from '../../src/storage/pantryItemRepository';
 import { listPhotos } from '../../src/storage/photoRepository';
-import { saveSettings } from '../../src/storage/settingsRepository';
-import { createServiceContext } from './createServiceContext';
-import { buildBatch, buildSettings } from './records';
+import { buildBatch } from './records';
 
 export const SIX_OF_SEVEN_SEALED = [true, true, true, true, false, true, true];
 
@@ -18,14 +16,6 @@ export function buildBase64Photo(content) {
 /** The payload of `buildBatch(batch)`. Other overrides apply to the payload itself. */
 export function buildPayload({ batch, ...overrides } = {}) {
   return { ...createBatchPayload({ batch: buildBatch(batch) }), ...overrides };
-}
-
-export async function createOnboardedContext(settings) {
-  const serviceContext = await createServiceContext();
-  await serviceContext.database.write((connection) =>
-    saveSettings(connection, buildSettings(settings)),
-  );
-  return serviceContext;
 }
 
 export function storeBatchRecords(serviceContext, records) {

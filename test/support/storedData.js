@@ -3,10 +3,10 @@ import { addPhotos, readPhotoBase64 } from '../../src/services/photos';
 import { insertBatch } from '../../src/storage/batchRepository';
 import { saveJarSeals } from '../../src/storage/jarSealRepository';
 import { insertPantryItem } from '../../src/storage/pantryItemRepository';
-import { getSettings, saveSettings } from '../../src/storage/settingsRepository';
+import { getSettings } from '../../src/storage/settingsRepository';
 import { writeCacheFile } from '../fakes/files';
-import { createServiceContext } from './createServiceContext';
-import { buildBatch, buildPantryItem, buildSettings } from './records';
+import { createOnboardedContext } from './createServiceContext';
+import { buildBatch, buildPantryItem } from './records';
 
 /** Returns bytes with a JPEG signature that differ for each `label`. */
 export function buildPhotoBytes(label) {
@@ -37,10 +37,7 @@ export async function seedBatchWithPhotos(serviceContext, name) {
 
 /** Creates a service context with settings and one seedBatchWithPhotos for each of `batchNames`. */
 export async function createSeededContext(batchNames, settings) {
-  const serviceContext = await createServiceContext();
-  await serviceContext.database.write((connection) =>
-    saveSettings(connection, buildSettings(settings)),
-  );
+  const serviceContext = await createOnboardedContext(settings);
   for (const name of batchNames) await seedBatchWithPhotos(serviceContext, name);
   return serviceContext;
 }
