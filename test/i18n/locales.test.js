@@ -5,6 +5,8 @@ import {
 } from '../../scripts/translations/localeChecks';
 import { listLocaleTags, readStrings } from '../../scripts/translations/localeFiles';
 import { listStaleKeys } from '../../scripts/translations/sourceHashes';
+import { recipes } from '../../src/content';
+import { countCharacters, MAX_BATCH_NAME_LENGTH } from '../../src/domain/limits';
 import i18n, { activateLanguage } from '../../src/i18n';
 import { LANGUAGES } from '../../src/i18n/languages';
 
@@ -36,6 +38,12 @@ describe.each(languageTags.filter((tag) => tag !== 'en'))('%s', (tag) => {
       .map((key) => strings[key]);
 
     expect([...new Set(names)]).toEqual(names);
+  });
+
+  // A session stores the translated recipe name, and the database refuses a longer one.
+  test('has no recipe name that is too long for a batch', () => {
+    const names = recipes.map((recipe) => strings[recipe.name]);
+    expect(names.filter((name) => countCharacters(name) > MAX_BATCH_NAME_LENGTH)).toEqual([]);
   });
 
   test('is the text that the app shows once it is activated', () => {
