@@ -28,11 +28,6 @@ async function loadSampleData(page) {
   await waitForApp(page);
 }
 
-/** Sets any of the toolbar's options, which dev/options.js lists. */
-function setDevOptions(page, options) {
-  return page.evaluate((changes) => window.jarfulDev.setOptions(changes), options);
-}
-
 function advanceClock(page, durationMs) {
   return page.evaluate((offsetMs) => window.jarfulDev.advanceClock(offsetMs), durationMs);
 }
@@ -78,6 +73,5 @@ module.exports = {
   loadSampleData,
   openApp,
   scanQrImage,
-  setDevOptions,
   tapNotification,
 };

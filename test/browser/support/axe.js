@@ -23,4 +23,4 @@ async function expectNoAxeViolationsInBothThemes(page) {
   }
 }
 
-module.exports = { expectNoAxeViolations, expectNoAxeViolationsInBothThemes };
+module.exports = { expectNoAxeViolationsInBothThemes };
