@@ -23,10 +23,11 @@ function planTimer(session) {
 function planSealCheck(batch) {
   const { opensAt, lastReminderAt, deadlineAt } = getSealCheckTimes(batch);
   const details = { batchId: batch.id, name: batch.name, deadlineAt };
+  // The last reminder of a batch logged afterwards can precede the end of its cooling.
   return [
     { id: `seal-open-${batch.id}`, type: 'sealOpen', fireAtMs: opensAt, ...details },
     { id: `seal-last-${batch.id}`, type: 'sealLast', fireAtMs: lastReminderAt, ...details },
-  ];
+  ].filter(({ fireAtMs }) => fireAtMs >= opensAt);
 }
 
 function planReminder({ bestBy, names }) {

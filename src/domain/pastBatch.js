@@ -1,10 +1,11 @@
+import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
 /**
  * Returns the record of a batch that was canned without a session. Its process fields are null,
- * because the app cannot know how it was processed. It counts from the start of `date`.
+ * because the app cannot know how it was processed. `finishedAt` is the latest possible time.
  */
-export function createPastBatch({ id, recipeId, name, date, jarSize, jarCount }) {
+export function createPastBatch({ id, recipeId, name, date, jarSize, jarCount }, nowMs) {
   return {
     id,
     sessionId: null,
@@ -22,7 +23,7 @@ export function createPastBatch({ id, recipeId, name, date, jarSize, jarCount })
     restartCount: 0,
     sealState: 'pending',
     processEndedAt: null,
-    finishedAt: parseISO(date).getTime(),
+    finishedAt: Math.min(nowMs, addDays(parseISO(date), 1).getTime()),
     origin: 'local',
     lot: '',
     notes: '',

@@ -17,13 +17,13 @@ function getTimesAfterProcess({ processEndedAt, finishedAt }) {
 
 /**
  * Returns the instants of the seal check of `batch`, in epoch milliseconds.
- * A batch logged afterwards has no `processEndedAt` and counts from the start of its date.
+ * A batch logged afterwards has no `processEndedAt`; its deadline counts from the start of its date.
  */
 export function getSealCheckTimes(batch) {
   if (batch.processEndedAt !== null) return getTimesAfterProcess(batch);
 
   const dayStartMs = parseISO(batch.date).getTime();
-  const times = getTimesAfterProcess({ processEndedAt: dayStartMs, finishedAt: dayStartMs });
+  const times = getTimesAfterProcess({ ...batch, processEndedAt: dayStartMs });
   // Shown as "Aug 14, 11:59 PM", because "Aug 15, 12:00 AM" can be read as the end of Aug 15.
   return { ...times, deadlineAt: Math.min(times.deadlineAt, endOfDay(dayStartMs).getTime()) };
 }

@@ -51,7 +51,8 @@ export function saveLotAndNotes({ database }, { batchId, lot, notes }) {
 
 /** Resolves with the new batch, which awaits its seal check. */
 export async function addPastBatch({ database, platform }, values) {
-  const batch = createPastBatch({ ...values, id: platform.ids.createUuid() });
+  const id = platform.ids.createUuid();
+  const batch = createPastBatch({ ...values, id }, platform.clock.getNowMs());
   await database.write((connection) => insertBatch(connection, batch));
   return batch;
 }

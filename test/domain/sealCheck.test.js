@@ -45,11 +45,15 @@ describe('seal check times', () => {
     });
   });
 
-  test('a batch logged afterwards counts from the start of its date', () => {
-    expect(getSealCheckTimes({ ...batch, processEndedAt: null })).toMatchObject({
-      opensAt: new Date('2027-08-14T12:00').getTime(),
-      deadlineAt: new Date('2027-08-14T23:59:59.999').getTime(),
-    });
+  test('the deadline of a batch logged afterwards counts from the start of its date', () => {
+    const { deadlineAt } = getSealCheckTimes({ ...batch, processEndedAt: null });
+    expect(deadlineAt).toBe(new Date('2027-08-14T23:59:59.999').getTime());
+  });
+
+  test('a batch logged afterwards cools for 12 hours after finishedAt', () => {
+    const finishedAt = new Date('2027-08-14T15:00').getTime();
+    const { opensAt } = getSealCheckTimes({ ...batch, processEndedAt: null, finishedAt });
+    expect(opensAt).toBe(new Date('2027-08-15T03:00').getTime());
   });
 });
 

@@ -77,14 +77,14 @@ describe('an unsealed jar', () => {
     const { platform } = await renderSealCheck(
       buildPendingBatch(0, { date: '2027-08-14', processEndedAt: null }),
     );
-    await advanceClock(platform, 3 * HOUR_MS);
+    await advanceClock(platform, 12 * HOUR_MS);
     await markJarNotSealed(1);
 
     expect(screen.getByText(/by Aug 14, 11:59\sPM\./)).toBeOnTheScreen();
   });
 
   test('of a batch logged for yesterday counts from the start of that day', async () => {
-    await renderSealCheck(buildPendingBatch(0, { date: '2027-08-13', processEndedAt: null }));
+    await renderSealCheck(buildPendingBatch(12, { date: '2027-08-13', processEndedAt: null }));
     await markJarNotSealed(1);
 
     expect(screen.getByText(DISCARD_ADVICE)).toBeOnTheScreen();

@@ -140,11 +140,16 @@ describe('addPastBatch', () => {
     expect(batch).toMatchObject({ ...values, method: null, processMinutes: null, psi: null });
   });
 
-  test('awaits a seal check from the start of its date', async () => {
+  test('awaits a seal check from the end of its date', async () => {
     expect(await addPastBatch(serviceContext, values)).toMatchObject({
       sealState: 'pending',
-      finishedAt: new Date(2027, 4, 2).getTime(),
+      finishedAt: new Date(2027, 4, 3).getTime(),
     });
+  });
+
+  test('counts the cooling of a batch dated today from now', async () => {
+    const { finishedAt } = await addPastBatch(serviceContext, { ...values, date: '2027-08-14' });
+    expect(finishedAt).toBe(serviceContext.platform.clock.getNowMs());
   });
 });
 

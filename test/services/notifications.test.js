@@ -94,6 +94,18 @@ describe('a seal check', () => {
     ]);
   });
 
+  test('has no last reminder while a batch logged afterwards is cooling', async () => {
+    const finishedAt = INITIAL_NOW_MS + 5 * HOUR_MS;
+    await writeAndSync(insertBatch, {
+      ...COOLING_BATCH,
+      date: '2027-08-14',
+      processEndedAt: null,
+      finishedAt,
+    });
+
+    expect(getScheduled()).toMatchObject([{ fireAtMs: finishedAt + 12 * HOUR_MS }]);
+  });
+
   test.each([
     ['checked', updateBatch],
     ['deleted', deleteBatch],
