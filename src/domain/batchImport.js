@@ -11,13 +11,23 @@ export function createImportedBatch(payload, batchId) {
   };
 }
 
+function removeShortenedSuffix(notes) {
+  return notes.endsWith(SHORTENED_NOTES_SUFFIX)
+    ? notes.slice(0, -SHORTENED_NOTES_SUFFIX.length)
+    : notes;
+}
+
 function mergeNotes(localNotes, { batch: { notes }, areNotesShortened }) {
   // Notes that an earlier QR code shortened come back without the areNotesShortened flag.
   const isPrefixOfLocalNotes =
-    notes.endsWith(SHORTENED_NOTES_SUFFIX) &&
-    localNotes.startsWith(notes.slice(0, -SHORTENED_NOTES_SUFFIX.length));
+    notes.endsWith(SHORTENED_NOTES_SUFFIX) && localNotes.startsWith(removeShortenedSuffix(notes));
   const isIncomplete = notes === '' || areNotesShortened || isPrefixOfLocalNotes;
   return isIncomplete && localNotes !== '' ? localNotes : notes;
+}
+
+/** Returns whether Replace would drop text from `localNotes`. */
+export function wouldDropLocalNotes(localNotes, payload) {
+  return !mergeNotes(localNotes, payload).includes(removeShortenedSuffix(localNotes));
 }
 
 /** Returns the changes that Replace makes to `localBatch`. What `payload` lacks is kept. */

@@ -29,8 +29,8 @@ export default function ImportForm({ preview, onCancel }) {
   const { t } = useTranslation();
   const serviceContext = useServiceContext();
   const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { location: '' } });
-  const [shouldKeepBoth, setShouldKeepBoth] = useState(false);
-  const [isPantryChecked, setIsPantryChecked] = useState(!shortfall);
+  const [shouldKeepBoth, setShouldKeepBoth] = useState(preview.hasConflictingNotes);
+  const [isPantryChecked, setIsPantryChecked] = useState(!shortfall && !hasPantryItem);
 
   const isReplacing = isDuplicate && !shouldKeepBoth;
   const canAddToPantry = countSealedJars(payload) > 0 && !(isReplacing && hasPantryItem);

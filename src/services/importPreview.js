@@ -1,5 +1,5 @@
 import { getRecipe } from '../content';
-import { selectPhotosToAdd } from '../domain/batchImport';
+import { selectPhotosToAdd, wouldDropLocalNotes } from '../domain/batchImport';
 import { parseBatchPayload } from '../domain/batchPayload';
 import { MAX_BATCH_FILE_BYTES, MAX_PHOTO_SIZE_PX } from '../domain/limits';
 import { findProcessShortfall } from '../domain/processShortfall';
@@ -27,7 +27,7 @@ async function sanitizePhoto({ files, ids, imageEncoder }, base64) {
 
 /**
  * Validates the text of a QR code or file, and saves nothing. Resolves with `{ errorCode }` or
- * `{ preview: { payload, shortfall, isDuplicate, hasPantryItem, hasExcessPhotos } }`.
+ * `{ preview }`: the `payload`, its `shortfall`, and how it relates to a stored batch with its id.
  */
 export async function previewBatchText({ database, platform }, { text }) {
   const { payload, ...refusal } = parseBatchPayload(text);
@@ -42,11 +42,13 @@ export async function previewBatchText({ database, platform }, { text }) {
 
   const { batch } = payload;
   const preview = await database.read(async (connection) => {
+    const localBatch = await getBatch(connection, batch.id);
     const localPhotos = await listPhotos(connection, batch.id);
     return {
       payload: { ...payload, photos },
       shortfall: findProcessShortfall(batch, getRecipe(batch.recipeId)),
-      isDuplicate: (await getBatch(connection, batch.id)) !== null,
+      isDuplicate: localBatch !== null,
+      hasConflictingNotes: localBatch !== null && wouldDropLocalNotes(localBatch.notes, payload),
       hasPantryItem: (await getPantryItemByBatchId(connection, batch.id)) !== null,
       hasExcessPhotos: selectPhotosToAdd(localPhotos, payload).hasExcessPhotos,
     };

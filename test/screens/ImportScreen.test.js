@@ -209,3 +209,13 @@ describe('ImportScreen with a duplicate', () => {
     expect(await listLots()).toEqual(['local', 'received']);
   });
 });
+
+test.each([
+  ['My own note', /Keep both/],
+  ['Sweet and…', /^Replace/],
+  ['', /^Replace/],
+])('a duplicate with the local notes "%s" starts on %s', async (notes, expectedName) => {
+  await renderImport([{ notes }]);
+  await scanPayload({ batch: { notes: 'Sweet and firm' } });
+  expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
+});

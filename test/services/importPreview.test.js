@@ -25,6 +25,7 @@ describe('previewBatchFile', () => {
         payload: batchFile,
         shortfall: null,
         isDuplicate: false,
+        hasConflictingNotes: false,
         hasPantryItem: false,
         hasExcessPhotos: false,
       },
