@@ -14,10 +14,15 @@ function getListCondition({ filter, query, latestSoonDate }) {
   };
 }
 
-/** Returns a page of pantry items by location, soonest best-by date first within each. */
+/**
+ * Returns a page of pantry items by location, soonest best-by date first within each. Each has the
+ * `lot` of its batch, or null once the batch is deleted.
+ */
 export function getPantryPage(connection, { limit, ...criteria }) {
   const { sql: condition, parameters } = getListCondition(criteria);
-  const sql = `SELECT * FROM pantryItem WHERE ${condition} ORDER BY locationKey, bestBy, id`;
+  const sql = `
+    SELECT *, (SELECT lot FROM batch WHERE batch.id = pantryItem.batchId) AS lot
+    FROM pantryItem WHERE ${condition} ORDER BY locationKey, bestBy, id`;
   return selectPage(connection, PANTRY_ITEM_TABLE, { sql, parameters, limit });
 }
 

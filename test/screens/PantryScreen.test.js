@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { insertPantryItems } from '../support/insertRecords';
+import { insertBatches, insertPantryItems } from '../support/insertRecords';
 import { press, renderApp, runAndFlush, typeText } from '../support/renderApp';
 
 const renderPantry = (pantryItems, params) =>
@@ -21,6 +21,15 @@ test.each([
 ])('shows the best-by date %s as "%s"', async (bestBy, expectedText) => {
   await renderPantry([{ bestBy }]);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("shows the lot of an item's batch", async () => {
+  async function seed(serviceContext) {
+    await insertBatches(serviceContext, [{ lot: '270814-2' }]);
+    await insertPantryItems(serviceContext, [{ batchId: 'batch-1' }]);
+  }
+  await renderApp({ seed, route: ['Pantry'] });
+  expect(screen.getByText('Lot 270814-2')).toBeOnTheScreen();
 });
 
 test('opens on the filter that the route names', async () => {

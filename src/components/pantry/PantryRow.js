@@ -38,9 +38,10 @@ function BestByText({ bestBy, status, nowMs }) {
 
 export default function PantryRow({ pantryItem, nowMs, onPress, onJarUsed }) {
   const { t } = useTranslation();
+  const { formatLot } = useFormatters();
   const serviceContext = useServiceContext();
   const jarsLeftText = useJarsLeftText(pantryItem);
-  const { recipeId, name, bestBy, jarsLeft } = pantryItem;
+  const { recipeId, name, bestBy, jarsLeft, lot } = pantryItem;
   const status = jarsLeft > 0 ? getBestByStatus(bestBy, nowMs) : 'empty';
   const { save, hasSaveFailed } = useSaveAction(async () => {
     const usedItem = await decrementJarsLeft(serviceContext, { pantryItemId: pantryItem.id });
@@ -54,6 +55,11 @@ export default function PantryRow({ pantryItem, nowMs, onPress, onJarUsed }) {
       <Touchable style={styles.summary} onPress={onPress}>
         <JarSummary recipeId={recipeId} title={name} detail={jarsLeftText}>
           <BestByText bestBy={bestBy} status={status} nowMs={nowMs} />
+          {Boolean(lot) && (
+            <AppText variant="caption" color="secondaryText">
+              {formatLot(lot)}
+            </AppText>
+          )}
         </JarSummary>
       </Touchable>
       {jarsLeft > 0 && (
