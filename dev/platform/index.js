@@ -1,7 +1,6 @@
 import { createAppState } from '../../src/platform/appState';
 import { createClock } from '../../src/platform/clock';
 import { createIds } from '../../src/platform/ids';
-import { createLocalization } from '../../src/platform/localization';
 import { createFakeHaptics } from '../../test/fakes/haptics';
 import { createFakeKeepAwake } from '../../test/fakes/keepAwake';
 import { createFakeSplash } from '../../test/fakes/splash';
@@ -12,6 +11,7 @@ import { createBrowserDatePicker } from './datePicker';
 import { chooseFiles } from './fileChooser';
 import { createBrowserFiles } from './files';
 import { createBrowserImageEncoder } from './imageEncoder';
+import { createBrowserLocalization } from './localization';
 import { createBrowserLocation } from './location';
 import { createBrowserNotifier } from './notifier';
 import { createBrowserPhotoPicker } from './photoPicker';
@@ -41,7 +41,7 @@ export async function createBrowserPlatform() {
       openUrl: async (url) => window.open(url, '_blank', 'noopener'),
       openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
     },
-    localization: createLocalization(),
+    localization: createBrowserLocalization(),
     location: createBrowserLocation(),
     notifier: createBrowserNotifier({ clock }),
     photoPicker: createBrowserPhotoPicker({ files }),
