@@ -1,12 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveLotAndNotes } from '../services/journal';
 import useSaveAction from './useSaveAction';
 import useServiceContext from './useServiceContext';
 
 /**
- * The form state of a batch's lot and notes. Going back saves them. `isSaveBlocked` is true while
- * there are changes that cannot be saved, and the screen must then ask before it is left.
+ * The form state of a batch's lot and notes. Going back, or leaving the app, saves them.
+ * `isSaveBlocked` is true while there are changes that cannot be saved, and the screen must then
+ * ask before it is left.
  */
 export default function useBatchNotesForm(batch) {
   const navigation = useNavigation();
@@ -32,6 +34,12 @@ export default function useBatchNotesForm(batch) {
 
   usePreventRemove(isDirty && !isSaveBlocked, ({ data }) =>
     runAfterSave(() => navigation.dispatch(data.action)),
+  );
+
+  const { appState } = serviceContext.platform;
+  useEffect(
+    () => (isDirty ? appState.subscribeToBackground(save) : undefined),
+    [appState, isDirty, save],
   );
 
   return { control, isDirty, isSaving, hasSaveFailed, isSaveBlocked, runAfterSave };

@@ -2,10 +2,13 @@ import { createEmitter } from './emitter';
 
 export function createFakeAppState() {
   const foregroundEvents = createEmitter();
+  const backgroundEvents = createEmitter();
 
   return {
     subscribeToForeground: foregroundEvents.subscribe,
+    subscribeToBackground: backgroundEvents.subscribe,
 
     emitForeground: () => foregroundEvents.emit(),
+    emitBackground: () => backgroundEvents.emit(),
   };
 }

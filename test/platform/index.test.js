@@ -45,6 +45,13 @@ test('appState reports only the change to active', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('appState reports inactive and background as leaving the app', () => {
+  const listener = jest.fn();
+  platform.appState.subscribeToBackground(listener);
+  ['inactive', 'background', 'active'].forEach(AppState.addEventListener.mock.lastCall[1]);
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 test('ids returns a random UUID', () => {
   randomUUID.mockReturnValue('uuid-1');
   expect(platform.ids.createUuid()).toBe('uuid-1');

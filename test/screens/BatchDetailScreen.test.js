@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { loadTotals } from '../../src/services/totals';
 import { getActiveSession } from '../../src/storage/sessionRepository';
-import { getRouteName, press, typeText, withServiceContext } from '../support/renderApp';
+import {
+  getRouteName,
+  press,
+  runAndFlush,
+  typeText,
+  withServiceContext,
+} from '../support/renderApp';
 import { renderBatchDetail } from '../support/renderBatchDetail';
 
 describe('process', () => {
@@ -42,6 +48,12 @@ describe('process', () => {
   });
 });
 
+test('a checked batch with an unsealed jar leads back to its advice', async () => {
+  await renderBatchDetail({ seals: [true, false] });
+  await press('Seal check');
+  expect(screen.getByText(/1 jar did not seal/)).toBeOnTheScreen();
+});
+
 describe('lot and notes', () => {
   test.each([
     ['Save', 'BatchDetail'],
@@ -57,6 +69,13 @@ describe('lot and notes', () => {
     await press(buttonName);
     expect((await loadStoredDetail()).batch).toMatchObject({ lot: 'B2', notes: 'Extra dill' });
     expect(getRouteName()).toBe(routeName);
+  });
+
+  test('leaving the app stores the typed text', async () => {
+    const { loadStoredDetail, platform } = await renderBatchDetail();
+    await typeText('Notes', 'Extra dill');
+    await runAndFlush(platform.appState.emitBackground);
+    expect((await loadStoredDetail()).batch.notes).toBe('Extra dill');
   });
 
   test('accepts 20 characters outside the Basic Multilingual Plane as a lot', async () => {

@@ -37,6 +37,9 @@ export default function BatchSummaryCard({ batch, onCheckSealsPress }) {
           />
         </>
       )}
+      {batch.sealState === 'checked' && batch.sealedCount < batch.jarCount && (
+        <Button variant="secondary" label={t('sealCheck.title')} onPress={onCheckSealsPress} />
+      )}
     </Card>
   );
 }
