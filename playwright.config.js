@@ -23,6 +23,7 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: devServerUrl ?? EXPORT_URL,
+    actionTimeout: 60_000,
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     launchOptions: { executablePath: findChromium() },

@@ -59,6 +59,7 @@ test("a session's dialogs and its expiry have no axe violation", async ({ page }
   await getButton('Pause').click();
   await auditAndClick('Resume');
   await auditAndClick('No, or not sure');
+  await getButton('start timer').waitFor();
 
   await getButton('More options').click();
   await auditAndClick('Abandon');
