@@ -1,9 +1,6 @@
 import { getReminderTimeMs } from '../../domain/bestBy';
 import { selectBatchToCheck } from '../../domain/sealCheck';
-import useActiveSession from '../../hooks/useActiveSession';
 import useClockValue from '../../hooks/useClockValue';
-import useFocusQuery from '../../hooks/useFocusQuery';
-import { loadNextStep } from '../../services/nextStep';
 import QueryStatus from '../QueryStatus';
 import NewBatchCard from './NewBatchCard';
 import ReminderCard from './ReminderCard';
@@ -11,9 +8,8 @@ import SealCheckCard from './SealCheckCard';
 import SessionCard from './SessionCard';
 
 /** Shows the first of: the active session, a seal check, a due pantry reminder, a new batch. */
-export default function NextStepCard() {
-  const sessionQuery = useActiveSession();
-  const { data, hasLoadFailed, reload } = useFocusQuery(loadNextStep);
+export default function NextStepCard({ sessionQuery, nextStepQuery }) {
+  const { data, hasLoadFailed, reload } = nextStepQuery;
   const { pendingBatches = [], reminderItem = null, hasBatches } = data ?? {};
 
   const batchId = useClockValue((nowMs) => selectBatchToCheck(pendingBatches, nowMs)?.id);
