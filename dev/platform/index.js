@@ -1,11 +1,10 @@
 import { createAppState } from '../../src/platform/appState';
-import { createClock } from '../../src/platform/clock';
 import { createIds } from '../../src/platform/ids';
 import { createFakeHaptics } from '../../test/fakes/haptics';
 import { createFakeKeepAwake } from '../../test/fakes/keepAwake';
 import { createFakeSplash } from '../../test/fakes/splash';
-import { getOptions } from '../options';
 import { createBrowserAlarm } from './alarm';
+import { createBrowserClock } from './clock';
 import { createBrowserConnectivity } from './connectivity';
 import { createBrowserDatePicker } from './datePicker';
 import { chooseFiles } from './fileChooser';
@@ -22,7 +21,7 @@ import { createBrowserSqlite } from './sqlite';
 
 /** Uses a real adapter where it works in a browser, and a stand-in everywhere else. */
 export async function createBrowserPlatform() {
-  const clock = { ...createClock(), getNowMs: () => Date.now() + getOptions().clockOffsetMs };
+  const clock = createBrowserClock();
   const files = await createBrowserFiles();
 
   return {
