@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { loadJournalPage } from '../../src/services/journal';
 import batchFile from '../fixtures/batch-v1.json';
-import { insertBatches } from '../support/insertRecords';
+import { insertBatches, insertPantryItems } from '../support/insertRecords';
 import { scanQrText } from '../support/qrCodes';
 import { buildBatch } from '../support/records';
 import {
@@ -218,4 +218,14 @@ test.each([
   await renderImport([{ notes }]);
   await scanPayload({ batch: { notes: 'Sweet and firm' } });
   expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
+});
+
+test('Keep both leaves the pantry offer unticked when the jars are already there', async () => {
+  await renderImport([{}]);
+  await withServiceContext(platform, (serviceContext) =>
+    insertPantryItems(serviceContext, [{ batchId: 'batch-1' }]),
+  );
+  await scanPayload({ seals: '1111111' });
+  await press(/Keep both/, 'radio');
+  expect(screen.getByRole('checkbox', { name: ADD_TO_PANTRY })).not.toBeChecked();
 });
