@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as nextStepService from '../../../src/services/nextStep';
 import { insertBatch } from '../../../src/storage/batchRepository';
 import { insertPantryItem } from '../../../src/storage/pantryItemRepository';
 import { insertSession } from '../../../src/storage/sessionRepository';
@@ -137,5 +138,25 @@ describe('a reminder', () => {
     await renderHome({ pantryItems: [{ ...DUE_ITEM, ...changes }] });
 
     expect(screen.getByText('Choose a food')).toBeOnTheScreen();
+  });
+});
+
+describe("Home's links below the card", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('are hidden while the card loads', async () => {
+    jest.spyOn(nextStepService, 'loadNextStep').mockReturnValue(new Promise(() => {}));
+    await renderHome();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Recipes' })).toBeNull();
+  });
+
+  test('are shown when the card fails to load', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest
+      .spyOn(nextStepService, 'loadNextStep')
+      .mockRejectedValue(new Error('Injected read failure'));
+    await renderHome();
+    expect(screen.getByRole('button', { name: 'Recipes' })).toBeOnTheScreen();
   });
 });
