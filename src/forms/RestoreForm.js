@@ -32,7 +32,7 @@ export default function RestoreForm({
   const platform = usePlatform();
   const { formatDate } = useFormatters();
   const formatFileSize = useFileSizeFormatter();
-  const [{ backup, errorCode, isAttempted }, setReadResult] = useState({});
+  const [{ backup, errorCode, isRestoreAttempted }, setReadResult] = useState({});
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [progress, setProgress] = useState(null);
   useAnnouncement(backup && t('backup.contents'));
@@ -47,7 +47,7 @@ export default function RestoreForm({
   });
 
   const restoration = useSaveAction(async () => {
-    setReadResult({ backup, isAttempted: true });
+    setReadResult({ backup, isRestoreAttempted: true });
     setProgress(null);
     try {
       await onRestore({ backup, onProgress: setProgress });
@@ -76,7 +76,7 @@ export default function RestoreForm({
           isAnnounced
         />
       )}
-      {isAttempted && restoration.hasSaveFailed && (
+      {isRestoreAttempted && restoration.hasSaveFailed && (
         <Banner tone="danger" message={t('restore.failed')} isAnnounced />
       )}
       {backup ? (

@@ -220,7 +220,7 @@ test.each([
   expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
 });
 
-test('Keep both leaves the pantry offer unticked when the jars are already there', async () => {
+test('the pantry checkbox starts unchecked for a duplicate that has a pantry item', async () => {
   await renderImport([{}]);
   await withServiceContext(platform, (serviceContext) =>
     insertPantryItems(serviceContext, [{ batchId: 'batch-1' }]),
